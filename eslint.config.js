@@ -11,7 +11,7 @@ const allowedImports = {
   lib: ['store', 'constants', 'domain'],
   constants: ['store', 'lib', 'domain'],
   functions: ['domain'],
-  scripts: ['functions', 'domain'],
+  scripts: ['functions', 'constants', 'domain'],
   domain: [],
 };
 const directories = [...Object.keys(allowedImports), 'dev', 'test', 'bench'];

@@ -27,8 +27,12 @@ export function getPorts(stackName: StackName): Ports {
   if (!Number.isInteger(offset)) {
     throw new Error(`BRIMFUL_PORT_OFFSET must be an integer, not "${process.env.BRIMFUL_PORT_OFFSET}".`);
   }
-  const firstPort = BASE_PORTS[stackName] + offset;
-  return Object.fromEntries(SERVICES.map((service, index) => [service, firstPort + index])) as Ports;
+  return getPortsFromAppPort(BASE_PORTS[stackName] + offset);
+}
+
+/** A stack's ports follow `appPort`, so one bundle finds the emulators of whichever stack serves it. */
+export function getPortsFromAppPort(appPort: number): Ports {
+  return Object.fromEntries(SERVICES.map((service, index) => [service, appPort + index])) as Ports;
 }
 
 export function getLocalUrl(port: number): string {

@@ -1,0 +1,63 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createCliEnvironment, writeEmulatorConfig } from './emulatorConfig';
+import { getEmulatorEnvironment, getServerEnvironment, PROJECT_ID } from './environment';
+import { watchFunctionsBundle } from './functionsBundle';
+import { closeOnExit, type Service } from './lifecycle';
+import { assertPortsFree } from './network';
+import { BUILD_DIRECTORY } from './paths';
+import { getPorts, LOOPBACK_HOST, type StackName } from './ports';
+import { assertEmulatorPrerequisites } from './prerequisites';
+import { startProcess } from './processes';
+
+/** Matches what the functions log, and the CLI's reports of a failure. */
+const NOTABLE_LINE_PATTERN = /^>(?!.*"severity":"DEBUG")|Error\b|ERROR|Failed/;
+
+export interface EmulatorOptions {
+  stackName: StackName;
+  /** The entry point for the Functions emulator. Without it, only Auth and Firestore start. */
+  functionsEntryPoint?: string;
+  host?: string;
+  heapMegabytes?: number;
+}
+
+/** Starts the Firebase emulators. Their full logs are in `build/<stackName>`. */
+export async function startEmulators(options: EmulatorOptions): Promise<Service> {
+  const { stackName, functionsEntryPoint, host = LOOPBACK_HOST, heapMegabytes = 1024 } = options;
+  const ports = getPorts(stackName);
+  assertEmulatorPrerequisites();
+  await assertPortsFree([ports.auth, ports.firestore, ports.firestoreWebsocket, ports.hub]);
+
+  const stackDirectory = path.join(BUILD_DIRECTORY, stackName);
+  await writeEmulatorConfig(stackDirectory, ports, host);
+  const bundler = functionsEntryPoint
+    ? await watchFunctionsBundle(functionsEntryPoint, path.join(stackDirectory, 'functions'))
+    : undefined;
+
+  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'brimful-'));
+  const emulatorNames = bundler ? 'auth,firestore,functions' : 'auth,firestore';
+  const cli = await startProcess({
+    name: 'The Firebase CLI',
+    command: 'firebase',
+    args: ['emulators:start', '--only', emulatorNames, '--project', PROJECT_ID],
+    cwd: stackDirectory,
+    env: {
+      ...getEmulatorEnvironment(ports),
+      ...getServerEnvironment(ports),
+      ...(await createCliEnvironment(temporaryDirectory)),
+      JAVA_TOOL_OPTIONS: `-Xmx${heapMegabytes}m -XX:+UseSerialGC -XX:TieredStopAtLevel=1`,
+    },
+    readyPattern: /All emulators ready/,
+    onLine: (line) => {
+      if (NOTABLE_LINE_PATTERN.test(line)) console.log(`[emulators] ${line}`);
+    },
+  });
+
+  return closeOnExit({
+    close: async () => {
+      await Promise.all([cli.close(), bundler?.close()]);
+      await rm(temporaryDirectory, { recursive: true, force: true });
+    },
+  });
+}
