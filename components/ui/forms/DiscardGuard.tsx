@@ -1,0 +1,34 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { ConfirmSheet } from '../primitives';
+
+interface DiscardGuardProps {
+  /** With Formik, pass `dirty && !isSubmitting`, so that navigating from `onSubmit` is not intercepted. */
+  isDirty: boolean;
+}
+
+/** Asks for confirmation before navigation removes a screen that has unsaved input. */
+export function DiscardGuard({ isDirty }: DiscardGuardProps): ReactElement {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isDirty, ({ data }) => setBlockedAction(data.action));
+
+  function discardChanges(): void {
+    setBlockedAction(null);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={blockedAction !== null}
+      title="Discard your changes?"
+      message="What you’ve entered hasn’t been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      isDestructive
+      onConfirm={discardChanges}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { DiscardGuard } from './DiscardGuard';
+export { FormChipGroup, FormSelect, FormSwitchRow, FormTextField } from './fields';

@@ -1,0 +1,2 @@
+export { createTabOptions, renderTabBar, useTabScreenOptions } from './tabOptions';
+export { useNavigationTheme } from './useNavigationTheme';

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { spacing } from '@/constants/layout';
+import { createStyles } from '@/constants/theme';
+
+import type { EmptyStateProps } from './EmptyState';
+import { QueryView, type QueryState } from './QueryView';
+import { ScreenFrame, useScreenBodyStyle, type ScreenFrameProps } from './ScreenFrame';
+import { SkeletonList } from './Skeleton';
+import { Stack } from './Stack';
+
+interface ListScreenProps<Item> extends ScreenFrameProps {
+  query: QueryState<readonly Item[]>;
+  renderItem: (item: Item, index: number) => ReactNode;
+  getKey: (item: Item) => string;
+  /** Scrolls with the list, and stays visible in every state of `query`. */
+  listHeader?: ReactNode;
+  listFooter?: ReactNode;
+  skeleton?: ReactNode;
+  empty?: EmptyStateProps;
+  isLoadingMore?: boolean;
+  onEndReached?: () => void;
+}
+
+/** A screen whose body is a virtualised list. */
+export function ListScreen<Item>({
+  query,
+  renderItem,
+  getKey,
+  listHeader,
+  listFooter,
+  skeleton,
+  empty,
+  isLoadingMore,
+  onEndReached,
+  ...frameProps
+}: ListScreenProps<Item>): ReactElement {
+  const styles = useStyles();
+  const bodyStyle = useScreenBodyStyle(frameProps);
+  return (
+    <ScreenFrame {...frameProps}>
+      <FlatList
+        tabIndex={0}
+        data={query.data}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
+        ListHeaderComponent={
+          <Stack gap="lg" style={Boolean(listHeader ?? query.error) && styles.item}>
+            {listHeader}
+            <QueryView query={query} skeleton={skeleton} empty={empty} />
+          </Stack>
+        }
+        ListFooterComponent={
+          <Stack>
+            {isLoadingMore && <SkeletonList rowCount={1} />}
+            {listFooter}
+          </Stack>
+        }
+        onEndReached={onEndReached}
+        onEndReachedThreshold={0.5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={bodyStyle}
+      />
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createStyles(() => ({ item: { paddingBottom: spacing.md } }));

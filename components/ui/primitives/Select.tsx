@@ -1,0 +1,101 @@
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+
+import { fontFamilies } from '@/constants/fonts';
+import { radii, spacing } from '@/constants/layout';
+import { createStyles, useTheme } from '@/constants/theme';
+
+import type { Option } from './Chip';
+import { Field, useInputStyles, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+export interface SelectProps<Value> extends FieldProps {
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  placeholder?: string;
+  isSearchable?: boolean;
+  isDisabled?: boolean;
+  onChange: (value: Value) => void;
+}
+
+export function Select<Value extends string | number>({
+  label,
+  hint,
+  error,
+  options,
+  value,
+  placeholder = 'Choose',
+  isSearchable = true,
+  isDisabled,
+  onChange,
+}: SelectProps<Value>): ReactElement {
+  const { colors, tones } = useTheme();
+  const inputStyles = useInputStyles();
+  const styles = useStyles();
+  const dropdownRef = useRef<IDropdownRef>({ open: () => {}, close: () => {} });
+  // Dropdown writes an index onto each item, so it receives copies.
+  const items = options.map((option) => ({ ...option }));
+  const selectedItem = items.find((item) => item.value === value);
+
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <View>
+        <View aria-hidden>
+          <Dropdown
+            ref={dropdownRef}
+            data={items}
+            labelField="label"
+            valueField="value"
+            value={selectedItem ?? null}
+            placeholder={placeholder}
+            search={isSearchable}
+            searchPlaceholder="Search"
+            searchPlaceholderTextColor={colors.mutedText}
+            disable={isDisabled}
+            autoScroll={false}
+            inverted={false}
+            accessibilityLabel={label}
+            fontFamily={fontFamilies.regular}
+            activeColor={tones.primary.fill}
+            renderRightIcon={() => <Icon name="chevron-down" color="muted" />}
+            onChange={(item: Option<Value>) => onChange(item.value)}
+            style={[
+              inputStyles.box,
+              styles.trigger,
+              Boolean(error) && inputStyles.invalid,
+              isDisabled && inputStyles.disabled,
+            ]}
+            containerStyle={styles.menu}
+            placeholderStyle={styles.placeholder}
+            selectedTextStyle={styles.text}
+            itemTextStyle={styles.text}
+            inputSearchStyle={styles.search}
+          />
+        </View>
+        {/* Dropdown's own trigger has no role and does not announce its value. */}
+        <Touchable
+          aria-label={`${label}, ${selectedItem?.label ?? placeholder}`}
+          disabled={isDisabled}
+          onPress={() => dropdownRef.current.open()}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createStyles((theme) => ({
+  trigger: { paddingHorizontal: spacing.md },
+  menu: {
+    overflow: 'hidden',
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: theme.colors.border,
+    backgroundColor: theme.colors.card,
+  },
+  placeholder: { color: theme.colors.mutedText },
+  text: { color: theme.colors.text },
+  search: { borderRadius: radii.tag, borderColor: theme.colors.border, color: theme.colors.text },
+}));

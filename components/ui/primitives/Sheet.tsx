@@ -1,0 +1,108 @@
+import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { durationsMs, radii, sizes, spacing } from '@/constants/layout';
+import { createStyles } from '@/constants/theme';
+
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+export interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  children?: ReactNode;
+  onClose: () => void;
+}
+
+const ANIMATION_CONFIG = { duration: durationsMs.normal };
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+/**
+ * The native modal confines screen reader focus and handles the Android back button. The sheet's container
+ * shrinks when the keyboard opens, so ordinary text fields stay visible.
+ */
+export function Sheet({ isOpen, title, children, onClose }: SheetProps): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!isOpen) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.scrim}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View style={[styles.container, { marginTop: insets.top + spacing.lg }]}>
+            <BottomSheet
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              enablePanDownToClose
+              animationConfigs={ANIMATION_CONFIG}
+              backgroundComponent={SheetBackground}
+              handleComponent={SheetHandle}
+              onClose={onClose}
+            >
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <Stack gap="lg" style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+                  <Row justify="space-between">
+                    <Text role="heading" variant="heading">
+                      {title}
+                    </Text>
+                    <IconButton icon="close" label="Close" onPress={onClose} />
+                  </Row>
+                  {children}
+                </Stack>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles((theme) => ({
+  fill: { flex: 1 },
+  scrim: { flex: 1, backgroundColor: theme.colors.scrim },
+  container: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  background: {
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    backgroundColor: theme.colors.card,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: theme.colors.border,
+  },
+  content: { paddingHorizontal: spacing.lg },
+}));

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+
+import { useTheme } from '@/constants/theme';
+
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
+
+export interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  value: boolean;
+  isDisabled?: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, isDisabled, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          disabled={isDisabled}
+          trackColor={{ false: colors.inputBorder, true: colors.primary }}
+          onValueChange={onChange}
+        />
+      }
+    />
+  );
+}
