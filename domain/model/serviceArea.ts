@@ -1,0 +1,34 @@
+import type { DispatchSettings } from './dispatch';
+import type { ByGrade } from './fuel';
+
+export interface ServiceArea {
+  id: string;
+  city: string;
+  /** A GeoJSON MultiPolygon as a string, because Firestore has no nested arrays. */
+  polygon: string;
+  active: boolean;
+  /** IANA time zone. */
+  timezone: string;
+  openingHour: number;
+  closingHour: number;
+  jobsPerWindow: number;
+  /** Current list prices in cents per litre. */
+  listPrices: ByGrade<number | null>;
+  dispatch: DispatchSettings;
+}
+
+/** Computed on the server, so that the phone needs no time zone database. */
+export interface DeliveryWindow {
+  windowStart: number;
+  windowEnd: number;
+  /** For example "2–4 pm". */
+  windowLabel: string;
+  /** The window's date in the area's time zone, as YYYY-MM-DD. */
+  serviceDate: string;
+  utcOffsetMinutes: number;
+}
+
+export interface WindowOption extends DeliveryWindow {
+  dayLabel: 'Today' | 'Tomorrow';
+  soldOut: boolean;
+}
