@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { parseEnv } from 'node:util';
+import mapValues from 'lodash/mapValues';
+import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
+import { assertNoDevSources } from './assertNoDevSources';
+
+const OUTPUT_DIRECTORY = 'build/release';
+const MAX_ANDROID_MEGABYTES = 6.5;
+
+interface PlatformFiles {
+  bundle: string;
+  assets: { path: string }[];
+}
+
+/** Exports the production entry point for iOS and Android, and checks the content and size. */
+export function checkAppExport(temporaryDirectory: string): void {
+  const { ios, android } = exportApp(temporaryDirectory);
+  assertNoDevSources('iOS', path.join(OUTPUT_DIRECTORY, `${ios.bundle}.map`));
+  assertNoDevSources('Android', path.join(OUTPUT_DIRECTORY, `${android.bundle}.map`));
+
+  const bundleMegabytes = getMegabytes(android.bundle);
+  const assetMegabytes = sumBy(uniq(android.assets.map((asset) => asset.path)), getMegabytes);
+  const summary = `${bundleMegabytes.toFixed(2)} MB of bytecode and ${assetMegabytes.toFixed(2)} MB of assets`;
+  assert(
+    bundleMegabytes + assetMegabytes <= MAX_ANDROID_MEGABYTES,
+    `The Android export exceeds ${MAX_ANDROID_MEGABYTES} MB: ${summary}.`,
+  );
+  console.log(`ok Android: ${summary}, within ${MAX_ANDROID_MEGABYTES} MB`);
+}
+
+function exportApp(temporaryDirectory: string): Record<'ios' | 'android', PlatformFiles> {
+  const placeholderSettings = mapValues(parseEnv(readFileSync('.env.example', 'utf8')), () => 'placeholder');
+  execFileSync('expo', ['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
+    // Metro caches inlined settings under TMPDIR. A private one keeps the placeholders out of real builds.
+    env: { ...process.env, ...placeholderSettings, EXPO_OFFLINE: '1', TMPDIR: temporaryDirectory },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, 'metadata.json'), 'utf8')).fileMetadata;
+}
+
+function getMegabytes(exportedPath: string): number {
+  return statSync(path.join(OUTPUT_DIRECTORY, exportedPath)).size / 1e6;
+}
