@@ -53,3 +53,5 @@ export function getCallableName(operation: OperationName): CallableName {
   const { access } = OPERATIONS[operation];
   return access === 'anyone' || access === 'signedIn' ? 'publicApi' : `${access}Api`;
 }
+
+export const FUNCTIONS_REGION = 'australia-southeast1';

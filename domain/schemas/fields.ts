@@ -27,7 +27,7 @@ export function requiredText(
 }
 
 export function optionalText(maxLength: number = LIMITS.textLength): OptionalText {
-  return boundedText(maxLength).default('');
+  return boundedText(maxLength).defined().default('');
 }
 
 /** Parses a decimal typed with a point or a comma. Returns NaN for other text, such as the ambiguous "1,000". */
