@@ -14,6 +14,7 @@ import { orderAdminOperations } from './orderAdmin';
 import { orderOperations } from './orders';
 import { priceOperations } from './prices';
 import { reportOperations } from './reports';
+import { searchOperations } from './search';
 import { serviceAreaOperations } from './serviceAreas';
 import { settingsOperations } from './settings';
 
@@ -31,6 +32,7 @@ export const OPERATIONS = {
   ...orderOperations,
   ...priceOperations,
   ...reportOperations,
+  ...searchOperations,
   ...serviceAreaOperations,
   ...settingsOperations,
 };

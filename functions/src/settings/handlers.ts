@@ -1,0 +1,9 @@
+import type { settingsOperations } from '@/domain/api/settings';
+
+import type { Handlers } from '../core/handler';
+import { saveBusinessSettings } from './saveBusinessSettings';
+
+export const settingsHandlers: Handlers<keyof typeof settingsOperations> = {
+  ping: () => Promise.resolve(),
+  saveBusinessSettings,
+};
