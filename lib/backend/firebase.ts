@@ -1,0 +1,35 @@
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
+import { getFirestore, type Firestore } from 'firebase/firestore';
+import { getFunctions, type Functions } from 'firebase/functions';
+
+import { FUNCTIONS_REGION } from '@/domain/api';
+import { APP_VERSION } from '@/lib/appInfo';
+
+import { createAuthClient } from './auth';
+import { createCall } from './call';
+import { createDatabase } from './database';
+import type { Backend } from './types';
+
+export interface FirebaseClients {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+export function initializeFirebase(options: FirebaseOptions, persistence: Persistence): FirebaseClients {
+  const app = initializeApp(options);
+  return {
+    auth: initializeAuth(app, { persistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app, FUNCTIONS_REGION),
+  };
+}
+
+export function createFirebaseBackend({ auth, firestore, functions }: FirebaseClients): Backend {
+  return {
+    auth: createAuthClient(auth),
+    database: createDatabase(firestore),
+    call: createCall(functions, auth, APP_VERSION),
+  };
+}

@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { DeviceServices } from '@/lib/services';
+
+import { DeviceMapView } from './DeviceMapView';
+import { deviceFiles } from './files';
+import { deviceLocation } from './location';
+import { devicePhotos } from './photos';
+
+export const deviceServices: DeviceServices = {
+  signInStorage: AsyncStorage,
+  MapView: DeviceMapView,
+  location: deviceLocation,
+  photos: devicePhotos,
+  files: deviceFiles,
+};
