@@ -1,0 +1,45 @@
+import { useContext, useEffect, type ReactElement } from 'react';
+
+import { SessionContext, useSession } from '@/hooks/useSession';
+import { setPendingLink } from '@/store/pendingLink';
+import { useIsUpdateRequired } from '@/store/updateRequired';
+
+import { AdminNavigator } from './admin/AdminNavigator';
+import { AuthNavigator } from './auth/AuthNavigator';
+import { CustomerNavigator } from './customer/CustomerNavigator';
+import { DriverNavigator } from './driver/DriverNavigator';
+import { ProfileProvider } from './ProfileProvider';
+import { UpdateRequiredScreen } from './UpdateRequiredScreen';
+
+function RoleNavigator(): ReactElement {
+  const { role } = useSession();
+
+  // The navigator reads the pending link on its first render, and follows later links itself.
+  useEffect(() => {
+    setPendingLink(null);
+    return () => setPendingLink(null);
+  }, []);
+
+  // Metro inlines imports, so a switch evaluates one role's modules where a lookup table would evaluate all.
+  switch (role) {
+    case 'customer':
+      return <CustomerNavigator />;
+    case 'driver':
+      return <DriverNavigator />;
+    case 'admin':
+      return <AdminNavigator />;
+  }
+}
+
+export function RootNavigator(): ReactElement {
+  const session = useContext(SessionContext);
+  const isUpdateRequired = useIsUpdateRequired();
+
+  if (isUpdateRequired) return <UpdateRequiredScreen />;
+  if (!session) return <AuthNavigator />;
+  return (
+    <ProfileProvider>
+      <RoleNavigator />
+    </ProfileProvider>
+  );
+}

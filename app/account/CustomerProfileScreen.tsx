@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { ProfileScreen } from './ProfileScreen';
+
+export function CustomerProfileScreen(): ReactElement {
+  return <ProfileScreen />;
+}

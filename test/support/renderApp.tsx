@@ -1,0 +1,94 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { act, cleanup, render, waitFor } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import type { ReactElement } from 'react';
+
+import { AppProviders } from '@/app/AppProviders';
+import { ProfileProvider } from '@/app/ProfileProvider';
+import { RootNavigator } from '@/app/RootNavigator';
+import type { User } from '@/domain/model/user';
+import { deviceServices } from '@/lib/device';
+import type { AppServices } from '@/lib/services';
+import { setPendingLink } from '@/store/pendingLink';
+import { useIsUpdateRequired } from '@/store/updateRequired';
+
+import { createFakeBackend, type FakeBackendOptions } from './fakeBackend';
+
+// Both read the app manifest, which exists only in a built app.
+jest.mock('expo-linking', () => ({ createURL: (path) => `brimful://${path}`, getLinkingURL: jest.fn() }));
+
+// Garbage collection timers would otherwise keep the Jest process alive.
+function unrefTimer(timer) {
+  timer.unref?.();
+  return timer;
+}
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => unrefTimer(setTimeout(callback, delayMs)),
+  setInterval: (callback, delayMs) => unrefTimer(setInterval(callback, delayMs)),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+afterEach(async () => {
+  cleanup();
+  await AsyncStorage.clear();
+  onlineManager.setOnline(true);
+  useIsUpdateRequired.setState(false);
+  setPendingLink(null);
+});
+
+export function buildUser(overrides: Partial<User> = {}): User {
+  return {
+    id: 'user-1',
+    role: 'customer',
+    name: 'Mia Chen',
+    mobile: '+61412345678',
+    email: 'mia@example.test',
+    emailVerified: true,
+    cards: [],
+    defaultPaymentMethodId: null,
+    feeCredits: 0,
+    owingCents: 0,
+    serviceAreaIds: [],
+    pushTokens: [],
+    tokensValidAfter: 0,
+    createdAt: Date.UTC(2027, 0, 1),
+    ...overrides,
+  };
+}
+
+interface RenderAppOptions extends FakeBackendOptions {
+  /** The path of the link that launches the app, such as "orders/abc". */
+  path?: string;
+  /** Replace the production defaults: the phone's own device services, and no providers. */
+  services?: Partial<AppServices>;
+  isReachable?: boolean;
+  /** Rendered instead of the navigators. */
+  element?: ReactElement;
+}
+
+/** Launches the app over an in-memory backend. AsyncStorage persists between launches within one test. */
+export async function renderApp({
+  user = buildUser(),
+  path,
+  services,
+  isReachable = true,
+  element,
+  ...backendOptions
+}: RenderAppOptions = {}) {
+  const backend = createFakeBackend({ user, ...backendOptions });
+  backend.setReachable(isReachable);
+  jest.mocked(getLinkingURL).mockReturnValue(path ? `brimful://${path}` : null);
+
+  const view = render(
+    <AppProviders
+      services={{ ...deviceServices, backend, billing: null, push: null, cardEntry: null, ...services }}
+    >
+      {element ? <ProfileProvider>{element}</ProfileProvider> : <RootNavigator />}
+    </AppProviders>,
+  );
+  await waitFor(() => expect(view.toJSON()).not.toBeNull(), { timeout: 30_000 });
+  return { backend, unmount: view.unmount };
+}
