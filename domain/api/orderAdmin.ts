@@ -37,6 +37,7 @@ export const orderAdminOperations = {
     }),
     result: declareResult<AssignmentResult>(),
   },
+  /** The customer sees this `reason` too. */
   cancelOrderAsAdmin: { access: 'admin', input: orderActionSchema, result: NO_RESULT },
   /** Charges or refunds the difference, and ends any wait for approval. */
   correctLitres: {

@@ -13,3 +13,10 @@ export async function mapInBatches<Item, Result>(
   }
   return results;
 }
+
+/** Runs `task` for every item even if some fail, then rejects with the first error. */
+export async function runForEach<Item>(items: Item[], task: (item: Item) => Promise<unknown>): Promise<void> {
+  const errors: unknown[] = [];
+  await mapInBatches(items, (item) => task(item).catch((error: unknown) => errors.push(error)));
+  if (errors.length > 0) throw errors[0];
+}

@@ -1,0 +1,41 @@
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import sumBy from 'lodash/sumBy';
+
+import type { DebtStatus } from '@/domain/api/cards';
+import type { Order } from '@/domain/model/order';
+
+import { getCollection, readQuery } from '../core/firestore';
+import type { Services } from '../core/services';
+import { updateOrder } from '../orders/updateOrder';
+import { findDefaultCard, selectCard } from '../payments/planPayment';
+
+export function readUnsettledOrders(
+  db: Firestore,
+  userId: string,
+  transaction?: Transaction,
+): Promise<Order[]> {
+  return readQuery(
+    getCollection(db, 'orders').where('userId', '==', userId).where('isSettled', '==', false),
+    transaction,
+  );
+}
+
+async function readOwingOrders(db: Firestore, userId: string): Promise<Order[]> {
+  const orders = await readUnsettledOrders(db, userId);
+  return orders.filter((order) => order.payment.owingCents > 0);
+}
+
+/** Tries every owing order on the default card. Concurrent calls share one attempt per order. */
+export async function collectDebt(services: Services, userId: string): Promise<DebtStatus> {
+  for (const { id } of await readOwingOrders(services.db, userId)) {
+    await updateOrder(services, id, ({ order, customer }) => {
+      const card = findDefaultCard(customer);
+      return card && order.payment.owingCents > 0 ? selectCard(order, card) : order;
+    });
+  }
+  const owingOrders = await readOwingOrders(services.db, userId);
+  return {
+    owingCents: sumBy(owingOrders, (order) => order.payment.owingCents),
+    declineMessage: owingOrders[0]?.payment.declineMessage ?? null,
+  };
+}

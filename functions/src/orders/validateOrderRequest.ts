@@ -1,0 +1,91 @@
+import type { OperationInput } from '@/domain/api';
+import { formatCents, formatLitres } from '@/domain/format';
+import type { Car } from '@/domain/model/car';
+import type { PriceQuote } from '@/domain/model/price';
+import type { DeliveryWindow, ServiceArea } from '@/domain/model/serviceArea';
+import type { Card, User } from '@/domain/model/user';
+import { getMaxRequestLitres } from '@/domain/orders/amounts';
+import { Refusal } from '@/domain/refusal';
+
+import { readOrderableCarPark } from '../carParks/orderableCarPark';
+import type { Services } from '../core/services';
+import { getServiceFee } from '../credits/fees';
+import { findDefaultCard } from '../payments/planPayment';
+import { isWindowSoldOut, listDeliveryWindows } from '../serviceAreas/windows';
+import type { ValidOrderRequest } from './draftOrder';
+
+interface OrderRequest {
+  input: OperationInput<'placeOrder'>;
+  customer: User;
+  car: Car | null;
+  quote: PriceQuote | null;
+}
+
+function validateCar({ input, customer, car }: OrderRequest): Car {
+  if (!car || car.userId !== customer.id || car.deletedAt !== null) {
+    throw new Refusal('notFound', 'We couldn’t find that car.');
+  }
+  if (car.openOrderId !== null)
+    throw new Refusal('carHasOpenOrder', `${car.plate} already has an open order.`);
+  const maxLitres = getMaxRequestLitres(car);
+  if (input.requestedLitres !== null && input.requestedLitres > maxLitres) {
+    throw new Refusal('invalidInput', `This car’s tank holds ${formatLitres(maxLitres)}.`, 'requestedLitres');
+  }
+  return car;
+}
+
+function validatePayment({ input, customer }: OrderRequest): Card {
+  if (customer.owingCents > 0) {
+    throw new Refusal(
+      'paymentOwing',
+      `${formatCents(customer.owingCents)} is owing. Update your card to order again.`,
+    );
+  }
+  const card = findDefaultCard(customer);
+  if (!card) throw new Refusal('invalidState', 'Add a card before you order.');
+  if (input.serviceFeeCents !== getServiceFee(customer).serviceFeeCents) {
+    throw new Refusal('feeChanged', 'Your service fee has changed. Check the new total and confirm.');
+  }
+  return card;
+}
+
+function validateQuote({ customer, quote }: OrderRequest, car: Car, now: number): PriceQuote {
+  if (!quote || quote.userId !== customer.id || quote.fuelGrade !== car.fuelGrade || now > quote.expiresAt) {
+    throw new Refusal('quoteExpired', 'That price has expired. Check the new price and confirm.');
+  }
+  return quote;
+}
+
+async function validateWindow(
+  { db, clock }: Services,
+  area: ServiceArea,
+  windowStart: number,
+): Promise<DeliveryWindow> {
+  const window = listDeliveryWindows(area, clock.now()).find((option) => option.windowStart === windowStart);
+  if (!window) throw new Refusal('windowUnavailable', 'That time is no longer available. Choose another.');
+  if (await isWindowSoldOut(db, area, windowStart)) {
+    throw new Refusal('windowUnavailable', 'That time has sold out. Choose another.');
+  }
+  return window;
+}
+
+/** Applies every delivery rule. Documents that customers share are read without a transaction's locks. */
+export async function validateOrderRequest(
+  services: Services,
+  request: OrderRequest,
+): Promise<ValidOrderRequest> {
+  const { input, customer } = request;
+  const car = validateCar(request);
+  const card = validatePayment(request);
+  const quote = validateQuote(request, car, services.clock.now());
+  const { carPark, area } = await readOrderableCarPark(services.db, quote.carParkId);
+  if (carPark.type === 'workplace' && !input.isStaffConfirmed) {
+    throw new Refusal(
+      'invalidInput',
+      `Confirm that you work at ${carPark.companyName ?? carPark.name}.`,
+      'isStaffConfirmed',
+    );
+  }
+  const window = await validateWindow(services, area, input.windowStart);
+  return { input, customer, card, car, quote, carPark, area, window };
+}
