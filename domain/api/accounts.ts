@@ -14,6 +14,9 @@ import {
 } from '../schemas/fields';
 import { declareResult, NO_INPUT, NO_RESULT, type OperationTable } from './operation';
 
+const MAX_AREAS_PER_DRIVER = 20;
+const AREAS_MESSAGE = `Choose up to ${MAX_AREAS_PER_DRIVER} areas.`;
+
 const codeField = stringField((text) => text.replace(/[\s-]/g, ''))
   .matches(/^\d{6}$/, 'Enter the 6-digit code.')
   .required('Enter the 6-digit code.');
@@ -57,7 +60,12 @@ export const accountOperations = {
     input: yup.object({
       email: emailField,
       role: choiceField(ROLES, 'Choose a role.'),
-      serviceAreaIds: yup.array(idField).max(20).required(),
+      serviceAreaIds: yup
+        .array(idField)
+        .typeError(AREAS_MESSAGE)
+        .max(MAX_AREAS_PER_DRIVER, AREAS_MESSAGE)
+        .required(AREAS_MESSAGE)
+        .test('driverHasArea', 'Choose at least one area for a driver.', (ids, { parent }) => parent.role !== 'driver' || ids.length > 0),
       reason: reasonField,
     }),
     result: NO_RESULT,

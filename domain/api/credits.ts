@@ -28,4 +28,10 @@ export const creditOperations = {
     }),
     result: NO_RESULT,
   },
+  /** Writes off the spent credits of a refunded purchase. `purchaseId` is the attention item's `subjectId`. */
+  resolveStoreRefund: {
+    access: 'admin',
+    input: yup.object({ purchaseId: idField, reason: reasonField }),
+    result: NO_RESULT,
+  },
 } satisfies OperationTable;

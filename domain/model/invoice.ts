@@ -7,6 +7,8 @@ export interface Invoice {
   id: string;
   number: string;
   revision: number;
+  /** The number of the previous revision, or null for the first. */
+  replacesNumber: string | null;
   orderId: string;
   userId: string;
   sellerName: string;
