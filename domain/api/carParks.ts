@@ -1,13 +1,25 @@
 import * as yup from 'yup';
 
+import { carParkFields, carParkRowSchema, TOO_MANY_ROWS_MESSAGE } from '../carParks/schemas';
+import { LIMITS } from '../limits';
 import type { CarParkSummary } from '../model/carPark';
-import { optionalPositionField, optionalText } from '../schemas/fields';
-import { declareResult, type OperationTable } from './operation';
+import { booleanField, idField, optionalPositionField, optionalText } from '../schemas/fields';
+import { declareResult, NO_RESULT, type OperationTable } from './operation';
+
+const NO_ROWS_MESSAGE = 'There are no car parks to import.';
 
 export interface CarParkMatch {
   carPark: CarParkSummary;
   /** Null when the search had no position. */
   distanceKm: number | null;
+}
+
+export interface ImportCounts {
+  addedCount: number;
+  updatedCount: number;
+  unchangedCount: number;
+  /** Rows that were skipped because no service area contains them. */
+  outsideCount: number;
 }
 
 export const carParkOperations = {
@@ -16,5 +28,30 @@ export const carParkOperations = {
     access: 'customer',
     input: yup.object({ query: optionalText(), position: optionalPositionField }),
     result: declareResult<CarParkMatch[]>(),
+  },
+  /** Creates or updates. The position decides the service area. The app generates a new `carParkId`. */
+  saveCarPark: {
+    access: 'admin',
+    input: yup.object({
+      carParkId: idField,
+      ...carParkFields,
+      active: booleanField,
+      reason: optionalText(LIMITS.notesLength),
+    }),
+    result: NO_RESULT,
+  },
+  /** Idempotent, so a file can be sent in parts and any part can be retried. */
+  importCarParks: {
+    access: 'admin',
+    input: yup.object({
+      rows: yup
+        .array(carParkRowSchema)
+        .typeError(NO_ROWS_MESSAGE)
+        .min(1, NO_ROWS_MESSAGE)
+        .max(LIMITS.importRows, TOO_MANY_ROWS_MESSAGE)
+        .required(NO_ROWS_MESSAGE),
+      reason: optionalText(LIMITS.notesLength),
+    }),
+    result: declareResult<ImportCounts>(),
   },
 } satisfies OperationTable;

@@ -1,10 +1,12 @@
 import * as yup from 'yup';
 
-import { FUEL_GRADES } from '../model/fuel';
-import type { FeedStatus, PriceQuote } from '../model/price';
+import { LIMITS } from '../limits';
+import { FUEL_GRADES, mapGrades } from '../model/fuel';
+import type { FeedStatus, PriceCoverage, PriceQuote } from '../model/price';
 import type { WindowOption } from '../model/serviceArea';
-import { choiceField, idField } from '../schemas/fields';
-import { declareResult, NO_INPUT, type OperationTable } from './operation';
+import { MAX_CENTS_PER_LITRE, MIN_CENTS_PER_LITRE } from '../prices/priceCap';
+import { choiceField, decimalField, idField, optionalText } from '../schemas/fields';
+import { declareResult, NO_INPUT, NO_RESULT, type OperationTable } from './operation';
 
 export interface QuoteOffer {
   quote: PriceQuote;
@@ -14,6 +16,15 @@ export interface QuoteOffer {
   feeFromCredit: boolean;
 }
 
+const listPriceField = decimalField(
+  MIN_CENTS_PER_LITRE,
+  MAX_CENTS_PER_LITRE,
+  1,
+  `Enter cents per litre from ${MIN_CENTS_PER_LITRE} to ${MAX_CENTS_PER_LITRE}, like 209.9.`,
+)
+  .nullable()
+  .defined('Enter a price, or leave it blank.');
+
 export const priceOperations = {
   getQuote: {
     access: 'customer',
@@ -21,4 +32,19 @@ export const priceOperations = {
     result: declareResult<QuoteOffer>(),
   },
   pollFeedNow: { access: 'admin', input: NO_INPUT, result: declareResult<FeedStatus>() },
+  /** A grade whose price is null cannot be ordered. */
+  setListPrices: {
+    access: 'admin',
+    input: yup.object({
+      serviceAreaId: idField,
+      ...mapGrades(() => listPriceField),
+      reason: optionalText(LIMITS.notesLength),
+    }),
+    result: NO_RESULT,
+  },
+  getPriceCoverage: {
+    access: 'admin',
+    input: yup.object({ serviceAreaId: idField }),
+    result: declareResult<PriceCoverage>(),
+  },
 } satisfies OperationTable;

@@ -44,3 +44,8 @@ export function toCarParkSummary(carPark: CarPark): CarParkSummary {
     carPark;
   return { id, serviceAreaId, name, address, type, lat, lng, companyName, clearanceMetres, accessNotes };
 }
+
+/** Customers see a workplace as "Staff of" its company, so one with no `companyName` uses its own name. */
+export function resolveCompanyName(carPark: Pick<CarPark, 'type' | 'name' | 'companyName'>): string | null {
+  return carPark.type === 'workplace' ? carPark.companyName || carPark.name : null;
+}

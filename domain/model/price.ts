@@ -1,4 +1,28 @@
-import type { FuelGrade } from './fuel';
+import type { Coordinates } from './carPark';
+import type { ByGrade, FuelGrade } from './fuel';
+
+export interface StationPrice extends Coordinates {
+  stationId: string;
+  name: string;
+  centsPerLitre: number;
+  /** When the price was last confirmed, not when it last changed. */
+  observedAt: number;
+}
+
+/** A validated record of the price feed. */
+export interface FeedRecord extends StationPrice {
+  grade: FuelGrade;
+}
+
+export type RejectionCause =
+  | 'malformedRecord'
+  | 'noStationId'
+  | 'noPrice'
+  | 'priceOutOfRange'
+  | 'badCoordinates'
+  | 'badTime'
+  | 'timeWithoutZone'
+  | 'futureTime';
 
 export interface StationEvidence {
   id: string;
@@ -39,5 +63,23 @@ export interface FeedStatus {
   /** The cause of the last poll's failure, or null if it succeeded. */
   error: string | null;
   acceptedCount: number;
-  rejectedCounts: Record<string, number>;
+  rejectedCounts: Partial<Record<RejectionCause, number>>;
+  /** The latest `observedAt` of the last successful poll. */
+  newestObservedAt: number | null;
+}
+
+/** The area averages of one grade across a service area's active car parks. */
+export interface AverageRange {
+  lowestCentsPerLitre: number;
+  meanCentsPerLitre: number;
+  highestCentsPerLitre: number;
+  pricedCarParkCount: number;
+}
+
+export interface PriceCoverage {
+  activeCarParkCount: number;
+  /** Null for a grade that no active car park has an average for. */
+  averages: ByGrade<AverageRange | null>;
+  /** By car park id, the number of stations that qualify for its average. */
+  stationCounts: Record<string, ByGrade<number>>;
 }

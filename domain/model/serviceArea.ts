@@ -1,6 +1,29 @@
 import type { DispatchSettings } from './dispatch';
 import type { ByGrade } from './fuel';
 
+export const TIME_ZONES = [
+  'Australia/Sydney',
+  'Australia/Melbourne',
+  'Australia/Brisbane',
+  'Australia/Adelaide',
+  'Australia/Perth',
+  'Australia/Darwin',
+  'Australia/Hobart',
+] as const;
+
+export const WINDOW_HOURS = 2;
+
+export const DEFAULT_AREA_SETTINGS = { openingHour: 6, closingHour: 20, jobsPerWindow: 20 };
+
+export const DEFAULT_DISPATCH_SETTINGS: Omit<DispatchSettings, 'depot'> = {
+  automatic: false,
+  roadFactor: 1.35,
+  speedKmh: 30,
+  minutesPerFill: 8,
+  entryMinutes: 5,
+  assignLeadMinutes: 90,
+};
+
 export interface ServiceArea {
   id: string;
   city: string;

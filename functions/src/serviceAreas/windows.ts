@@ -1,0 +1,92 @@
+import { tzOffset } from '@date-fns/tz';
+import type { Firestore } from 'firebase-admin/firestore';
+import range from 'lodash/range';
+
+import { OPEN_STATUSES } from '@/domain/model/order';
+import {
+  WINDOW_HOURS,
+  type DeliveryWindow,
+  type ServiceArea,
+  type WindowOption,
+} from '@/domain/model/serviceArea';
+import { DAY_MS, HOUR_MS, MINUTE_MS, toLocalDate } from '@/domain/time';
+
+import { getCollection } from '../core/firestore';
+
+const WINDOW_MS = WINDOW_HOURS * HOUR_MS;
+const LEAD_TIME_MS = 2 * HOUR_MS;
+/** Every supported zone's UTC offset is a multiple of this. */
+const STEP_MS = 30 * MINUTE_MS;
+
+type OpeningHours = Pick<ServiceArea, 'timezone' | 'openingHour' | 'closingHour'>;
+type Capacity = Pick<ServiceArea, 'id' | 'jobsPerWindow'>;
+
+export function getUtcOffsetMinutes(timezone: string, timestamp: number): number {
+  return tzOffset(timezone, new Date(timestamp));
+}
+
+/** "2–4 pm", or "10 am–12 pm". */
+function formatWindowLabel(startHour: number): string {
+  const endHour = (startHour + WINDOW_HOURS) % 24;
+  const [startPeriod, endPeriod] = [startHour, endHour].map((hour) => (hour < 12 ? ' am' : ' pm'));
+  return `${startHour % 12 || 12}${startPeriod === endPeriod ? '' : startPeriod}–${endHour % 12 || 12}${endPeriod}`;
+}
+
+/** The area's window that starts at `windowStart`, or null if none does. */
+function getWindowStartingAt(area: OpeningHours, windowStart: number): DeliveryWindow | null {
+  const utcOffsetMinutes = getUtcOffsetMinutes(area.timezone, windowStart);
+  const hour = ((windowStart + utcOffsetMinutes * MINUTE_MS) % DAY_MS) / HOUR_MS;
+  if (hour % WINDOW_HOURS !== 0 || hour < area.openingHour || hour + WINDOW_HOURS > area.closingHour)
+    return null;
+
+  const windowEnd = windowStart + WINDOW_MS;
+  // A window that spans a daylight-saving change would not match its label.
+  if (getUtcOffsetMinutes(area.timezone, windowEnd - 1) !== utcOffsetMinutes) return null;
+
+  const serviceDate = toLocalDate(windowStart, utcOffsetMinutes);
+  return { windowStart, windowEnd, windowLabel: formatWindowLabel(hour), serviceDate, utcOffsetMinutes };
+}
+
+/** Today's and tomorrow's windows, in the area's time zone, that start at least two hours after `now`. */
+export function listDeliveryWindows(area: OpeningHours, now: number): DeliveryWindow[] {
+  const tomorrow = toLocalDate(now + DAY_MS, getUtcOffsetMinutes(area.timezone, now));
+  const earliestStart = Math.ceil((now + LEAD_TIME_MS) / STEP_MS) * STEP_MS;
+  return range(earliestStart, earliestStart + 2 * DAY_MS, STEP_MS)
+    .flatMap((windowStart) => getWindowStartingAt(area, windowStart) ?? [])
+    .filter((window) => window.serviceDate <= tomorrow);
+}
+
+/** Whether `jobsPerWindow` or more open orders have a `windowStart` from `from` to `to`, inclusive. */
+async function isCapacityReached(db: Firestore, area: Capacity, from: number, to: number): Promise<boolean> {
+  const snapshot = await getCollection(db, 'orders')
+    .where('serviceAreaId', '==', area.id)
+    .where('status', 'in', OPEN_STATUSES)
+    .where('windowStart', '>=', from)
+    .where('windowStart', '<=', to)
+    .limit(area.jobsPerWindow)
+    .count()
+    .get();
+  return snapshot.data().count >= area.jobsPerWindow;
+}
+
+/** Reads outside any transaction, so simultaneous orders may overshoot the capacity slightly. */
+export function isWindowSoldOut(db: Firestore, area: Capacity, windowStart: number): Promise<boolean> {
+  return isCapacityReached(db, area, windowStart, windowStart);
+}
+
+export async function readWindowOptions(
+  db: Firestore,
+  area: ServiceArea,
+  now: number,
+): Promise<WindowOption[]> {
+  const today = toLocalDate(now, getUtcOffsetMinutes(area.timezone, now));
+  // One count replaces a count per window while all upcoming orders together would not fill one.
+  const canBeSoldOut = await isCapacityReached(db, area, now + LEAD_TIME_MS, Number.MAX_SAFE_INTEGER);
+  return Promise.all(
+    listDeliveryWindows(area, now).map(async (window) => ({
+      ...window,
+      dayLabel: window.serviceDate === today ? 'Today' : 'Tomorrow',
+      soldOut: canBeSoldOut && (await isWindowSoldOut(db, area, window.windowStart)),
+    })),
+  );
+}
