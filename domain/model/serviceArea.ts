@@ -16,12 +16,12 @@ export const WINDOW_HOURS = 2;
 export const DEFAULT_AREA_SETTINGS = { openingHour: 6, closingHour: 20, jobsPerWindow: 20 };
 
 export const DEFAULT_DISPATCH_SETTINGS: Omit<DispatchSettings, 'depot'> = {
-  automatic: false,
+  automatic: true,
   roadFactor: 1.35,
   speedKmh: 30,
   minutesPerFill: 8,
   entryMinutes: 5,
-  assignLeadMinutes: 90,
+  assignLeadMinutes: 60,
 };
 
 export interface ServiceArea {
