@@ -65,7 +65,11 @@ export const accountOperations = {
         .typeError(AREAS_MESSAGE)
         .max(MAX_AREAS_PER_DRIVER, AREAS_MESSAGE)
         .required(AREAS_MESSAGE)
-        .test('driverHasArea', 'Choose at least one area for a driver.', (ids, { parent }) => parent.role !== 'driver' || ids.length > 0),
+        .test(
+          'driverHasArea',
+          'Choose at least one area for a driver.',
+          (ids, { parent }) => parent.role !== 'driver' || ids.length > 0,
+        ),
       reason: reasonField,
     }),
     result: NO_RESULT,

@@ -8,7 +8,13 @@ function renderRow({ label, detail, value }: InvoiceRow): string {
 /** The plain-text part of the invoice email. */
 export function renderInvoiceText(invoice: Invoice): string {
   const { title, sellerLines, facts, items, total, gst, notes, priceProof } = describeInvoice(invoice);
-  const sections = [[title, ...sellerLines], facts.map(renderRow), [...items, total, gst].map(renderRow), notes];
-  if (priceProof) sections.push([priceProof.title, priceProof.summary, ...priceProof.stations.map(renderRow)]);
+  const sections = [
+    [title, ...sellerLines],
+    facts.map(renderRow),
+    [...items, total, gst].map(renderRow),
+    notes,
+  ];
+  if (priceProof)
+    sections.push([priceProof.title, priceProof.summary, ...priceProof.stations.map(renderRow)]);
   return sections.map((lines) => lines.join('\n')).join('\n\n');
 }

@@ -1,4 +1,10 @@
-import { FieldPath, type DocumentData, type Firestore, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import {
+  FieldPath,
+  type DocumentData,
+  type Firestore,
+  type Query,
+  type QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
 import chunk from 'lodash/chunk';
 
 import type { CollectionName } from '@/domain/model/collections';
@@ -9,10 +15,17 @@ import { queryUserMail } from '../mail/mailQueue';
 
 const PAGE_SIZE = 300;
 const MAX_IN_FILTER_VALUES = 30;
-const DELETED_COLLECTIONS: CollectionName[] = ['cars', 'monthlySpending', 'notifications', 'photos', 'quotes', 'waitlist'];
+const DELETED_COLLECTIONS: CollectionName[] = [
+  'cars',
+  'monthlySpending',
+  'notifications',
+  'photos',
+  'quotes',
+  'waitlist',
+];
 
-/** What the customer typed, as copied to both an order and its job. */
-const ERASED_CAR_AND_SPOT = {
+/** The typed text that both an order and its job hold. */
+const ERASED_FREE_TEXT = {
   'car.make': 'Deleted',
   'car.model': 'car',
   'car.colour': '',
@@ -20,6 +33,7 @@ const ERASED_CAR_AND_SPOT = {
   level: '',
   bay: '',
   notes: '',
+  failReason: null,
 };
 
 /** Yields the matches of `query` without their fields, so memory use does not grow with history. */
@@ -56,16 +70,22 @@ function queryOwned(db: Firestore, name: CollectionName, userId: string): Query 
 async function eraseOrders(db: Firestore, userId: string): Promise<void> {
   const ordersQuery = queryOwned(db, 'orders', userId);
   await updateMatches(ordersQuery, {
-    ...ERASED_CAR_AND_SPOT,
+    ...ERASED_FREE_TEXT,
     'payment.cardLabel': 'a removed card',
     photoUrl: null,
     photoDueAt: null,
     problem: null,
   });
   for await (const orders of readPages(ordersQuery)) {
-    const orderIdGroups = chunk(orders.map(({ id }) => id), MAX_IN_FILTER_VALUES);
+    const orderIdGroups = chunk(
+      orders.map(({ id }) => id),
+      MAX_IN_FILTER_VALUES,
+    );
     await mapInBatches(orderIdGroups, async (orderIds) => {
-      await updateMatches(getCollection(db, 'jobs').where(FieldPath.documentId(), 'in', orderIds), ERASED_CAR_AND_SPOT);
+      await updateMatches(
+        getCollection(db, 'jobs').where(FieldPath.documentId(), 'in', orderIds),
+        ERASED_FREE_TEXT,
+      );
       await updateMatches(getCollection(db, 'auditLog').where('orderId', 'in', orderIds), { reason: '' });
     });
   }
@@ -81,7 +101,7 @@ async function eraseCompanies(db: Firestore, userId: string): Promise<void> {
 async function eraseAdminRecords(db: Firestore, userId: string): Promise<void> {
   const attentionQuery = queryOwned(db, 'attention', userId);
   await deleteMatches(attentionQuery.where('kind', 'in', ['pendingCompany', 'problemReport']));
-  await updateMatches(attentionQuery, { title: 'Deleted account', detail: 'The customer deleted their account.' });
+  await updateMatches(attentionQuery, { title: 'Deleted account' });
   await updateMatches(getCollection(db, 'auditLog').where('subjectUserId', '==', userId), { reason: '' });
 }
 
@@ -89,8 +109,12 @@ async function eraseAdminRecords(db: Firestore, userId: string): Promise<void> {
 async function eraseStaffRecords(db: Firestore, userId: string): Promise<void> {
   await getReference(db, 'driverStatuses', userId).delete();
   await updateMatches(getCollection(db, 'orders').where('driverId', '==', userId), { driverFirstName: null });
-  await updateMatches(getCollection(db, 'conflicts').where('driverId', '==', userId), { driverName: 'Former driver' });
-  await updateMatches(getCollection(db, 'auditLog').where('actorId', '==', userId), { actorName: 'Former staff member' });
+  await updateMatches(getCollection(db, 'conflicts').where('driverId', '==', userId), {
+    driverName: 'Former driver',
+  });
+  await updateMatches(getCollection(db, 'auditLog').where('actorId', '==', userId), {
+    actorName: 'Former staff member',
+  });
 }
 
 /** Deletes what only served the user, and anonymises the financial records that must be kept. */

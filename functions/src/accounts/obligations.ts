@@ -14,14 +14,21 @@ export function queryAdmins(db: Firestore): Query<User> {
   return getCollection(db, 'users').where('role', '==', 'admin');
 }
 
-export async function findObligation(db: Firestore, user: User, transaction?: Transaction): Promise<Obligation | null> {
+export async function findObligation(
+  db: Firestore,
+  user: User,
+  transaction?: Transaction,
+): Promise<Obligation | null> {
   if (user.role === 'admin') {
     const admins = await readQuery(queryAdmins(db).limit(2), transaction);
     if (admins.length < 2) return 'lastAdmin';
   }
   if (user.role === 'driver') {
     const openJobs = await readQuery(
-      getCollection(db, 'jobs').where('driverId', '==', user.id).where('status', 'in', OPEN_STATUSES).limit(1),
+      getCollection(db, 'jobs')
+        .where('driverId', '==', user.id)
+        .where('status', 'in', OPEN_STATUSES)
+        .limit(1),
       transaction,
     );
     if (openJobs.length > 0) return 'openJobs';

@@ -13,7 +13,10 @@ export async function registerPushToken(db: Firestore, caller: User, token: stri
   await db.runTransaction(async (transaction) => {
     const user = await lockProfile(db, transaction, caller.id);
     if (user.pushTokens.includes(token)) return;
-    const previousHolders = await readQuery(getCollection(db, 'users').where('pushTokens', 'array-contains', token), transaction);
+    const previousHolders = await readQuery(
+      getCollection(db, 'users').where('pushTokens', 'array-contains', token),
+      transaction,
+    );
     for (const { id } of previousHolders) {
       transaction.update(getReference(db, 'users', id), { pushTokens: FieldValue.arrayRemove(token) });
     }

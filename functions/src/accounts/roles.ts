@@ -52,22 +52,38 @@ async function findConfirmedUser(db: Firestore, email: string): Promise<User | n
   if (users.length > 0 && confirmedUsers.length === 0) {
     throw new Refusal('invalidState', 'They need to confirm their email address in the app first.', 'email');
   }
-  return confirmedUsers.find((user) => user.role !== 'customer') ?? maxBy(confirmedUsers, 'createdAt') ?? null;
+  return (
+    confirmedUsers.find((user) => user.role !== 'customer') ?? maxBy(confirmedUsers, 'createdAt') ?? null
+  );
 }
 
-async function checkRoleChange(db: Firestore, user: User | null, role: Role, transaction?: Transaction): Promise<User> {
-  if (!user) throw new Refusal('notFound', 'No account has that address. Ask them to sign up first.', 'email');
+async function checkRoleChange(
+  db: Firestore,
+  user: User | null,
+  role: Role,
+  transaction?: Transaction,
+): Promise<User> {
+  if (!user)
+    throw new Refusal('notFound', 'No account has that address. Ask them to sign up first.', 'email');
   const obligation = user.role === role ? null : await findObligation(db, user, transaction);
   if (obligation) throw new Refusal('invalidState', OBLIGATION_MESSAGES[obligation]);
   return user;
 }
 
 async function assertAreasExist(db: Firestore, serviceAreaIds: string[]): Promise<void> {
-  const areas = await readDocuments(db, serviceAreaIds.map((id) => getReference(db, 'serviceAreas', id)));
-  if (areas.includes(null)) throw new Refusal('notFound', 'We couldn’t find that service area.', 'serviceAreaIds');
+  const areas = await readDocuments(
+    db,
+    serviceAreaIds.map((id) => getReference(db, 'serviceAreas', id)),
+  );
+  if (areas.includes(null))
+    throw new Refusal('notFound', 'We couldn’t find that service area.', 'serviceAreaIds');
 }
 
-export async function setUserRole(services: Services, input: OperationInput<'setUserRole'>, admin: User): Promise<void> {
+export async function setUserRole(
+  services: Services,
+  input: OperationInput<'setUserRole'>,
+  admin: User,
+): Promise<void> {
   const { db, auth } = services;
   const { role, reason } = input;
   const serviceAreaIds = role === 'driver' ? uniq(input.serviceAreaIds) : [];
@@ -88,7 +104,8 @@ export async function setUserRole(services: Services, input: OperationInput<'set
       } else if (driverStatus?.shift && !serviceAreaIds.includes(driverStatus.shift.serviceAreaId)) {
         transaction.update(statusReference, { shift: null });
       }
-      const summary = user.role === role ? 'Changed service areas' : `Changed role from ${user.role} to ${role}`;
+      const summary =
+        user.role === role ? 'Changed service areas' : `Changed role from ${user.role} to ${role}`;
       recordStaffAction(services, transaction, { actor: admin, summary, reason, subjectUserId: userId });
     });
   } finally {

@@ -23,17 +23,26 @@ export async function ensureProfile({ db, auth, clock }: Services, userId: strin
   await db.runTransaction(async (transaction) => {
     const [user, deletion] = await readDocuments(transaction, [reference, getDeletionReference(db, userId)]);
     if (!email || deletion) throw createSignInRefusal();
-    if (!user) transaction.create(reference, buildNewUser({ id: userId, email, emailVerified: false }, clock.now()));
+    if (!user)
+      transaction.create(reference, buildNewUser({ id: userId, email, emailVerified: false }, clock.now()));
   });
 }
 
 /** Records that a code proved `changes.email`, and releases the mail that waited for that. */
-async function saveProvenAddress({ db, clock }: Services, changes: Pick<User, 'id' | 'email'> & Partial<User>): Promise<User> {
+async function saveProvenAddress(
+  { db, clock }: Services,
+  changes: Pick<User, 'id' | 'email'> & Partial<User>,
+): Promise<User> {
   const reference = getReference(db, 'users', changes.id);
   return db.runTransaction(async (transaction) => {
-    const [stored, deletion] = await readDocuments(transaction, [reference, getDeletionReference(db, changes.id)]);
+    const [stored, deletion] = await readDocuments(transaction, [
+      reference,
+      getDeletionReference(db, changes.id),
+    ]);
     if (deletion) throw createSignInRefusal();
-    const waitingMail = await transaction.get(queryUserMail(db, changes.id).where('nextAttemptAt', '==', null).select());
+    const waitingMail = await transaction.get(
+      queryUserMail(db, changes.id).where('nextAttemptAt', '==', null).select(),
+    );
 
     const provenFields = { ...changes, emailVerified: true };
     const user = { ...(stored ?? buildNewUser(provenFields, clock.now())), ...provenFields };
@@ -51,7 +60,11 @@ async function findActiveAccount({ db, auth }: Services, email: string): Promise
   return null;
 }
 
-export async function signInWithCode(services: Services, email: string, code: string): Promise<OperationResult<'verifySignInCode'>> {
+export async function signInWithCode(
+  services: Services,
+  email: string,
+  code: string,
+): Promise<OperationResult<'verifySignInCode'>> {
   const { db, auth } = services;
   await consumeCode(services, email, code);
   const existingAccount = await findActiveAccount(services, email);
@@ -60,7 +73,9 @@ export async function signInWithCode(services: Services, email: string, code: st
   // Anyone can sign up with, or change their account to, another person's address.
   const profile = await readDocument(getReference(db, 'users', uid));
   const isUnproven = existingAccount !== null && !(profile?.emailVerified && profile.email === email);
-  const revocation = isUnproven ? { tokensValidAfter: await revokeCredentials(auth, uid, email), pushTokens: [] } : {};
+  const revocation = isUnproven
+    ? { tokensValidAfter: await revokeCredentials(auth, uid, email), pushTokens: [] }
+    : {};
 
   const user = await saveProvenAddress(services, { id: uid, email, ...revocation });
   await promoteOwner(services, user);

@@ -72,8 +72,16 @@ export async function sendCode(services: Services, email: string, ipAddress: str
   // Checked before the hourly limits as well, so that an early resend does not count towards them.
   assertResendAllowed(await readDocument(reference), clock.now());
   const message = 'Too many codes have been requested. Try again in an hour.';
-  await consumeRateLimit(services, { key: `codeCaller:${ipAddress}`, maxPerHour: CODE_POLICY.sendsPerCallerPerHour, message });
-  await consumeRateLimit(services, { key: `codeAddress:${email}`, maxPerHour: CODE_POLICY.sendsPerAddressPerHour, message });
+  await consumeRateLimit(services, {
+    key: `codeCaller:${ipAddress}`,
+    maxPerHour: CODE_POLICY.sendsPerCallerPerHour,
+    message,
+  });
+  await consumeRateLimit(services, {
+    key: `codeAddress:${email}`,
+    maxPerHour: CODE_POLICY.sendsPerAddressPerHour,
+    message,
+  });
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const salt = randomUUID();

@@ -15,7 +15,11 @@ const LOCKED_FIELDS = ['plate', 'fuelGrade', 'tankLitres'] as const;
 function assertLockedFieldsUnchanged(car: Car, details: CarDetails): void {
   const changedField = LOCKED_FIELDS.find((field) => car[field] !== details[field]);
   if (car.openOrderId !== null && changedField) {
-    throw new Refusal('carHasOpenOrder', 'The plate, fuel and tank size can’t change while this car has an open order.', changedField);
+    throw new Refusal(
+      'carHasOpenOrder',
+      'The plate, fuel and tank size can’t change while this car has an open order.',
+      changedField,
+    );
   }
 }
 
@@ -27,7 +31,8 @@ export const carHandlers: Handlers<keyof typeof carOperations> = {
     await db.runTransaction(async (transaction) => {
       await lockProfile(db, transaction, caller.id);
       const car = await readDocument(reference, transaction);
-      if (car && (car.userId !== caller.id || car.deletedAt !== null)) throw new Refusal('notFound', NOT_FOUND_MESSAGE);
+      if (car && (car.userId !== caller.id || car.deletedAt !== null))
+        throw new Refusal('notFound', NOT_FOUND_MESSAGE);
 
       const activeCars = await readQuery(queryActiveCars(db, caller.id), transaction);
       if (activeCars.some(({ id, plate }) => id !== carId && plate === details.plate)) {
@@ -39,7 +44,10 @@ export const carHandlers: Handlers<keyof typeof carOperations> = {
         return;
       }
       if (activeCars.length >= LIMITS.carsPerAccount) {
-        throw new Refusal('limitExceeded', `You can have up to ${LIMITS.carsPerAccount} cars. Delete one first.`);
+        throw new Refusal(
+          'limitExceeded',
+          `You can have up to ${LIMITS.carsPerAccount} cars. Delete one first.`,
+        );
       }
       transaction.create(reference, {
         ...details,
@@ -59,7 +67,10 @@ export const carHandlers: Handlers<keyof typeof carOperations> = {
       const car = await readDocument(reference, transaction);
       if (car?.userId !== caller.id) throw new Refusal('notFound', NOT_FOUND_MESSAGE);
       if (car.openOrderId !== null) {
-        throw new Refusal('carHasOpenOrder', 'This car has an open order. You can delete it once the order is finished or cancelled.');
+        throw new Refusal(
+          'carHasOpenOrder',
+          'This car has an open order. You can delete it once the order is finished or cancelled.',
+        );
       }
       if (car.deletedAt === null) transaction.update(reference, { deletedAt: clock.now() });
     });

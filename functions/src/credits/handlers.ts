@@ -19,11 +19,25 @@ export const creditHandlers: Handlers<keyof typeof creditOperations> = {
     const { db } = services;
     const entryId = `goodwill_${userId}_${requestId}`;
     await db.runTransaction(async (transaction) => {
-      const [user, entry] = await readDocuments(transaction, [getReference(db, 'users', userId), getReference(db, 'creditLedger', entryId)]);
+      const [user, entry] = await readDocuments(transaction, [
+        getReference(db, 'users', userId),
+        getReference(db, 'creditLedger', entryId),
+      ]);
       if (user?.role !== 'customer') throw new Refusal('notFound', 'We couldn’t find that customer.');
       if (entry) return;
-      recordCreditMovement(services, transaction, { id: entryId, userId, delta: credits, reason: 'goodwill', orderId: null });
-      recordStaffAction(services, transaction, { actor: admin, summary: `Gave ${formatCount(credits, 'goodwill credit')}`, reason, subjectUserId: userId });
+      recordCreditMovement(services, transaction, {
+        id: entryId,
+        userId,
+        delta: credits,
+        reason: 'goodwill',
+        orderId: null,
+      });
+      recordStaffAction(services, transaction, {
+        actor: admin,
+        summary: `Gave ${formatCount(credits, 'goodwill credit')}`,
+        reason,
+        subjectUserId: userId,
+      });
     });
   },
 
@@ -33,7 +47,12 @@ export const creditHandlers: Handlers<keyof typeof creditOperations> = {
       const item = await readDocument(reference, transaction);
       if (!item) throw new Refusal('notFound', 'That refund has already been dealt with.');
       transaction.delete(reference);
-      recordStaffAction(services, transaction, { actor: admin, summary: 'Wrote off the spent credits of a refunded bundle', reason, subjectUserId: item.userId ?? undefined });
+      recordStaffAction(services, transaction, {
+        actor: admin,
+        summary: 'Wrote off the spent credits of a refunded bundle',
+        reason,
+        subjectUserId: item.userId ?? undefined,
+      });
     });
   },
 };

@@ -18,22 +18,33 @@ export function getPurchaseReference(db: Firestore, transactionId: string): Docu
   return getReference(db, 'feePurchases', hashText(transactionId));
 }
 
-async function verifyReceipt({ storeReceipts, logger }: Services, receipt: string): Promise<StorePurchase | null> {
+async function verifyReceipt(
+  { storeReceipts, logger }: Services,
+  receipt: string,
+): Promise<StorePurchase | null> {
   if (!storeReceipts) throw new Refusal('providerMissing', 'Fee bundles aren’t available yet.');
   try {
     return await storeReceipts.verifyReceipt(receipt);
   } catch (error) {
     logger.warn('Receipt verification failed', describeError(error));
-    throw new Refusal('providerUnavailable', 'We couldn’t reach the store. Your purchase is safe: restore it in a moment.');
+    throw new Refusal(
+      'providerUnavailable',
+      'We couldn’t reach the store. Your purchase is safe: restore it in a moment.',
+    );
   }
 }
 
-export async function redeemReceipt(services: Services, userId: string, receipt: string): Promise<OperationResult<'redeemReceipt'>> {
+export async function redeemReceipt(
+  services: Services,
+  userId: string,
+  receipt: string,
+): Promise<OperationResult<'redeemReceipt'>> {
   const { db, clock } = services;
   const purchase = await verifyReceipt(services, receipt);
   const bundle = FEE_BUNDLES.find(({ id }) => id === purchase?.bundleId);
   if (!purchase || !bundle) throw new Refusal('invalidReceipt', 'The store didn’t recognise that purchase.');
-  if (purchase.userId !== userId) throw new Refusal('invalidReceipt', 'That purchase belongs to another account.');
+  if (purchase.userId !== userId)
+    throw new Refusal('invalidReceipt', 'That purchase belongs to another account.');
   if (purchase.status === 'refunded') throw new Refusal('invalidReceipt', 'That purchase was refunded.');
   if (purchase.status === 'pending') return { status: 'pending', creditsAdded: 0 };
 
@@ -51,7 +62,13 @@ export async function redeemReceipt(services: Services, userId: string, receipt:
       refundedAt: null,
       createdAt: clock.now(),
     });
-    recordCreditMovement(services, transaction, { id: `purchase_${reference.id}`, userId, delta: bundle.fills, reason: 'purchase', orderId: null });
+    recordCreditMovement(services, transaction, {
+      id: `purchase_${reference.id}`,
+      userId,
+      delta: bundle.fills,
+      reason: 'purchase',
+      orderId: null,
+    });
     return { status: 'granted', creditsAdded: bundle.fills };
   });
 }

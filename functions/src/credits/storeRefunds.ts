@@ -23,7 +23,13 @@ async function reclaimPurchase(services: Services, transactionId: string): Promi
     const unspentCredits = Math.min(user.feeCredits, purchase.creditsAdded);
     const spentCredits = purchase.creditsAdded - unspentCredits;
     if (unspentCredits > 0) {
-      recordCreditMovement(services, transaction, { id: `storeRefund_${purchase.id}`, userId: user.id, delta: -unspentCredits, reason: 'storeRefund', orderId: null });
+      recordCreditMovement(services, transaction, {
+        id: `storeRefund_${purchase.id}`,
+        userId: user.id,
+        delta: -unspentCredits,
+        reason: 'storeRefund',
+        orderId: null,
+      });
     }
     if (spentCredits > 0) {
       raiseAttention(services, transaction, {

@@ -1,4 +1,3 @@
-import { tzOffset } from '@date-fns/tz';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { renderInvoiceHtml } from '@/domain/invoices/renderInvoiceHtml';
@@ -13,6 +12,7 @@ import { getPayableCents } from '@/domain/orders/amounts';
 import { getReference } from '../core/firestore';
 import type { Services } from '../core/services';
 import { queueMail } from '../mail/mailQueue';
+import { getUtcOffsetMinutes } from '../serviceAreas/windows';
 
 interface InvoiceSource {
   order: Order;
@@ -56,7 +56,7 @@ function buildInvoice({ order, customer, settings }: InvoiceSource, now: number)
     totalCents,
     gstCents: calculateGstCents(totalCents),
     issuedAt,
-    utcOffsetMinutes: tzOffset(order.timezone, new Date(issuedAt)),
+    utcOffsetMinutes: getUtcOffsetMinutes(order.timezone, issuedAt),
   };
 }
 

@@ -3,7 +3,13 @@ import type { CollectionReference, Firestore, Query } from 'firebase-admin/fires
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { mapInBatches } from '../core/concurrency';
-import { addTimeToLive, getPrivateCollection, getReference, readDocument, type Writer } from '../core/firestore';
+import {
+  addTimeToLive,
+  getPrivateCollection,
+  getReference,
+  readDocument,
+  type Writer,
+} from '../core/firestore';
 import { describeError } from '../core/logger';
 import type { Services } from '../core/services';
 import type { MailContent } from './mailTemplate';
@@ -32,7 +38,12 @@ export function queryUserMail(db: Firestore, userId: string): Query<QueuedMail> 
 }
 
 /** Pass the transaction or batch that makes the change which the message reports. */
-export function queueMail({ db, clock }: Services, writer: Writer, userId: string, content: MailContent): void {
+export function queueMail(
+  { db, clock }: Services,
+  writer: Writer,
+  userId: string,
+  content: MailContent,
+): void {
   const now = clock.now();
   const queuedMail: QueuedMail = { userId, content, attemptCount: 0, nextAttemptAt: now };
   writer.set(getMailQueue(db).doc(), addTimeToLive(queuedMail, now + RETENTION_MS));
