@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
 
+import { finishAccountDeletions } from './accounts/deletion';
 import { describeError } from './core/logger';
 import type { Services } from './core/services';
 import { reclaimRefundedPurchases } from './credits/storeRefunds';
@@ -23,7 +24,13 @@ export const SCHEDULES = {
   sweep: {
     cron: '*/5 * * * *',
     intervalMs: 5 * MINUTE_MS,
-    tasks: [settlePendingAttempts, handleEndedWindows, flagMissingPhotos, foldDailyTotals],
+    tasks: [
+      settlePendingAttempts,
+      handleEndedWindows,
+      flagMissingPhotos,
+      foldDailyTotals,
+      finishAccountDeletions,
+    ],
   },
   dispatch: { cron: '*/5 * * * *', intervalMs: 5 * MINUTE_MS, tasks: [planAllAreas] },
   feed: { cron: '*/30 * * * *', intervalMs: 30 * MINUTE_MS, tasks: [pollFeed] },
