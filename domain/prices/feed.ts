@@ -5,12 +5,11 @@ import { LIMITS } from '../limits';
 import { mapGrades, type ByGrade } from '../model/fuel';
 import type { FeedRecord, RejectionCause, StationPrice } from '../model/price';
 import { Refusal } from '../refusal';
-import { getStationName, parseFeedRecord } from './feedRecord';
+import { getStationIdentity, parseFeedRecord } from './feedRecord';
 
-export interface RejectedRecord {
+export interface RejectedRecord extends Pick<FeedRecord, 'stationId' | 'name'> {
   /** Zero-based index in the feed's array. */
   index: number;
-  stationName: string;
   cause: RejectionCause;
 }
 
@@ -50,7 +49,7 @@ export function parseFeed(text: string, now: number): ParsedFeed {
   values.forEach((value: unknown, index) => {
     const result = parseFeedRecord(value, now);
     if (typeof result === 'string')
-      feed.rejected.push({ index, stationName: getStationName(value), cause: result });
+      feed.rejected.push({ index, ...getStationIdentity(value), cause: result });
     else if (result) feed.records.push(result);
   });
   return feed;

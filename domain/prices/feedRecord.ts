@@ -50,6 +50,14 @@ function isValidCoordinate(degrees: number, maxDegrees: number): boolean {
   return degrees !== 0 && Math.abs(degrees) <= maxDegrees;
 }
 
+/** Works on any element of the feed, valid or not. */
+export function getStationIdentity(value: unknown): Pick<FeedRecord, 'stationId' | 'name'> {
+  const fields: Record<string, unknown> = Object(value);
+  const stationId = toText(fields.stationId);
+  const name = toText(fields.name) || `Station ${stationId || 'with no id'}`;
+  return { stationId, name: name.slice(0, LIMITS.textLength) };
+}
+
 /** Returns the record, the cause of its rejection, or null for a grade that is not sold. */
 export function parseFeedRecord(value: unknown, now: number): FeedRecord | RejectionCause | null {
   const fields: Record<string, unknown> = Object(value);
@@ -58,7 +66,7 @@ export function parseFeedRecord(value: unknown, now: number): FeedRecord | Rejec
   const grade = findGrade(gradeText);
   if (!grade) return null;
 
-  const stationId = toText(fields.stationId);
+  const { stationId, name } = getStationIdentity(value);
   if (stationId === '' || stationId.length > LIMITS.textLength) return 'noStationId';
 
   const price = toNumber(fields.centsPerLitre);
@@ -75,17 +83,11 @@ export function parseFeedRecord(value: unknown, now: number): FeedRecord | Rejec
 
   return {
     stationId,
-    name: getStationName(value),
+    name,
     lat,
     lng,
     grade,
     centsPerLitre: toTenthsOfCent(price) / 10,
     observedAt,
   };
-}
-
-/** A label for any element of the feed, valid or not. */
-export function getStationName(value: unknown): string {
-  const { name, stationId }: Record<string, unknown> = Object(value);
-  return (toText(name) || `Station ${toText(stationId) || 'unknown'}`).slice(0, LIMITS.textLength);
 }
