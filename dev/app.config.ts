@@ -10,4 +10,5 @@ export default {
   experiments: expo.experiments,
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
+  web: { favicon: '../assets/icon.png' },
 } satisfies ExpoConfig;

@@ -22,16 +22,14 @@ export async function writeEmulatorConfig(stackDirectory: string, ports: Ports, 
   });
 }
 
-/** Returns the variables that keep the Firebase CLI offline, with its state in `temporaryDirectory`. */
-export async function createCliEnvironment(temporaryDirectory: string): Promise<Record<string, string>> {
+/** Returns the variables that keep the Firebase CLI offline, with its state in `stackDirectory`. */
+export async function createCliEnvironment(stackDirectory: string): Promise<Record<string, string>> {
   // A recent timestamp stops the CLI from downloading its message of the day.
-  await writeJsonFile(path.join(temporaryDirectory, 'configstore/firebase-tools.json'), {
+  await writeJsonFile(path.join(stackDirectory, 'configstore/firebase-tools.json'), {
     motd: { fetched: Date.now() },
   });
   return {
-    XDG_CONFIG_HOME: temporaryDirectory,
-    // The hub's locator file is named after the project, which all stacks have in common.
-    TMPDIR: temporaryDirectory,
+    XDG_CONFIG_HOME: stackDirectory,
     NO_UPDATE_NOTIFIER: '1',
     npm_config_offline: 'true',
     // Discovery over HTTP takes a random port, which could belong to another stack.

@@ -1,10 +1,8 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createCliEnvironment, writeEmulatorConfig } from './emulatorConfig';
 import { getEmulatorEnvironment, getServerEnvironment, PROJECT_ID } from './environment';
 import { watchFunctionsBundle } from './functionsBundle';
-import { closeOnExit, type Service } from './lifecycle';
+import type { Service } from './lifecycle';
 import { assertPortsFree } from './network';
 import { BUILD_DIRECTORY } from './paths';
 import { getPorts, LOOPBACK_HOST, type StackName } from './ports';
@@ -35,7 +33,6 @@ export async function startEmulators(options: EmulatorOptions): Promise<Service>
     ? await watchFunctionsBundle(functionsEntryPoint, path.join(stackDirectory, 'functions'))
     : undefined;
 
-  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'brimful-'));
   const emulatorNames = bundler ? 'auth,firestore,functions' : 'auth,firestore';
   const cli = await startProcess({
     name: 'The Firebase CLI',
@@ -45,7 +42,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Service>
     env: {
       ...getEmulatorEnvironment(ports),
       ...getServerEnvironment(ports),
-      ...(await createCliEnvironment(temporaryDirectory)),
+      ...(await createCliEnvironment(stackDirectory)),
       JAVA_TOOL_OPTIONS: `-Xmx${heapMegabytes}m -XX:+UseSerialGC -XX:TieredStopAtLevel=1`,
     },
     readyPattern: /All emulators ready/,
@@ -54,10 +51,9 @@ export async function startEmulators(options: EmulatorOptions): Promise<Service>
     },
   });
 
-  return closeOnExit({
+  return {
     close: async () => {
       await Promise.all([cli.close(), bundler?.close()]);
-      await rm(temporaryDirectory, { recursive: true, force: true });
     },
-  });
+  };
 }

@@ -4,7 +4,7 @@ import { storeSession } from './signIn';
 
 export interface DeviceOptions extends BrowserContextOptions {
   /** The user to start signed in as. */
-  userId?: string;
+  user?: { id: string };
 }
 
 export type Device = Awaited<ReturnType<typeof createDevice>>;
@@ -12,7 +12,7 @@ export type Device = Awaited<ReturnType<typeof createDevice>>;
 const proxiesByPage = new WeakMap<Page, NetworkProxy>();
 
 /** Creates a page with its own storage and network link, and collects its errors. */
-export async function createDevice(browser: Browser, { userId, ...contextOptions }: DeviceOptions) {
+export async function createDevice(browser: Browser, { user, ...contextOptions }: DeviceOptions) {
   const proxy = await startNetworkProxy();
   const context = await browser.newContext({
     proxy: { server: proxy.url, bypass: '<-loopback>' },
@@ -29,7 +29,7 @@ export async function createDevice(browser: Browser, { userId, ...contextOptions
 
   const page = await context.newPage();
   proxiesByPage.set(page, proxy);
-  if (userId) await storeSession(page, userId);
+  if (user) await storeSession(page, user.id);
 
   return {
     page,

@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-import { PROJECT_ID } from '@/dev/launcher/environment';
 import type { FeedReply } from '@/dev/launcher/feedServer';
 import type { ReceivedMessage } from '@/dev/launcher/mailServer';
 import { getLocalUrl, getPorts } from '@/dev/launcher/ports';
@@ -14,16 +13,9 @@ async function sendRequest(url: string, options?: RequestInit) {
   return response;
 }
 
-/** Empties Firestore, Auth and the inbox, and restores the feed's default reply. */
+/** Empties the inbox and restores the feed's default reply. */
 export async function resetLocalServices() {
-  const projectPath = `emulator/v1/projects/${PROJECT_ID}`;
-  const urls = [
-    `${getLocalUrl(ports.firestore)}/${projectPath}/databases/(default)/documents`,
-    `${getLocalUrl(ports.auth)}/${projectPath}/accounts`,
-    MESSAGES_URL,
-    FEED_URL,
-  ];
-  await Promise.all(urls.map((url) => sendRequest(url, { method: 'DELETE' })));
+  await Promise.all([MESSAGES_URL, FEED_URL].map((url) => sendRequest(url, { method: 'DELETE' })));
 }
 
 /** Returns the mail that `recipient` has received, oldest first. */
