@@ -14,7 +14,7 @@ import { listDates } from '@/domain/reports/dateRange';
 import { getCollection, readQuery } from '../core/firestore';
 import type { Services } from '../core/services';
 import { createCsvRow, formatCsv, type CsvColumns, type CsvRow } from './csv';
-import { getOrderTotals } from './orderTotals';
+import { calculateOrderTotals } from './orderTotals';
 
 /** Keeps the file within a callable's response size and timeout. */
 const MAX_EXPORT_ORDERS = 50_000;
@@ -71,7 +71,7 @@ export async function exportReconciliation(
     const finalOrders = orders.filter((order) => !isOpenStatus(order.status));
     for (const order of sortBy(finalOrders, 'windowStart', 'createdAt')) {
       const city = citiesByAreaId.get(order.serviceAreaId) ?? '';
-      rows.push(createCsvRow(COLUMNS, { order, totals: getOrderTotals(order), city }));
+      rows.push(createCsvRow(COLUMNS, { order, totals: calculateOrderTotals(order), city }));
     }
   }
   return {

@@ -13,7 +13,7 @@ import { Refusal } from '@/domain/refusal';
 import { getCollection, getReference, readDocument, readQuery } from '../core/firestore';
 import type { Services } from '../core/services';
 import { createCsvRow, formatCsv, type CsvColumns } from './csv';
-import { getSpendingTotals } from './orderTotals';
+import { calculateSpendingTotals } from './orderTotals';
 
 const COLUMNS: CsvColumns<{ order: Order; totals: SpendingTotals; customer: User }> = {
   texts: {
@@ -51,7 +51,7 @@ export async function exportSpending(
   // The app chooses `carId`, so a deleted account's orders can have the same one.
   const ownOrders = orders.filter((order) => order.userId === customer.id);
   const rows = sortBy(ownOrders, 'windowStart')
-    .map((order) => ({ order, totals: getSpendingTotals(order), customer }))
+    .map((order) => ({ order, totals: calculateSpendingTotals(order), customer }))
     .filter(({ totals }) => totals.fillCount > 0 || totals.costCents > 0)
     .map((fill) => createCsvRow(COLUMNS, fill));
   return {
