@@ -4,6 +4,10 @@ import { Platform } from 'react-native';
 import { createApp } from '@/app/createApp';
 
 import { createEmulatorBackend, type Runtime } from './app/emulatorBackend';
+import { createLocalBilling } from './app/localBilling';
+import { localCardEntry } from './app/localCardEntry';
+import { createLocalPush } from './app/localPush';
+import { SheetHost } from './app/sheetHost';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- each runtime loads only on its own platform. */
 const runtime: Runtime =
@@ -15,5 +19,12 @@ const runtime: Runtime =
 const backend = createEmulatorBackend(runtime);
 
 registerRootComponent(
-  createApp({ ...runtime.deviceServices, backend, billing: null, push: null, cardEntry: null }),
+  createApp({
+    ...runtime.deviceServices,
+    backend,
+    billing: createLocalBilling(backend),
+    push: createLocalPush(backend),
+    cardEntry: localCardEntry,
+    ProviderOverlay: SheetHost,
+  }),
 );

@@ -34,15 +34,20 @@ function toAuthUser(user: User | null): AuthUser | null {
 }
 
 export function createAuthClient(auth: Auth): AuthClient {
-  async function requireUser(): Promise<User> {
+  async function waitForUser(): Promise<User | null> {
     await auth.authStateReady();
-    if (!auth.currentUser) throw new Error('auth.currentUser is null');
     return auth.currentUser;
+  }
+
+  async function requireUser(): Promise<User> {
+    const user = await waitForUser();
+    if (!user) throw new Error('auth.currentUser is null');
+    return user;
   }
 
   return {
     onUserChange: (listener) => onAuthStateChanged(auth, (user) => listener(toAuthUser(user))),
-    getCurrentUser: () => toAuthUser(auth.currentUser),
+    getCurrentUser: async () => toAuthUser(await waitForUser()),
     signInWithPassword: (email, password) =>
       awaitAuthRequest(signInWithEmailAndPassword(auth, email, password)),
     signUpWithPassword: (email, password) =>

@@ -17,7 +17,7 @@ export interface AuthUser {
 /** Methods reject with a Refusal, or with an UnreachableError. */
 export interface AuthClient {
   onUserChange(listener: (user: AuthUser | null) => void): Unsubscribe;
-  getCurrentUser(): AuthUser | null;
+  getCurrentUser(): Promise<AuthUser | null>;
   getRoleClaim(): Promise<Role>;
   refreshToken(): Promise<void>;
   signInWithPassword(email: string, password: string): Promise<void>;

@@ -97,7 +97,7 @@ export function createFakeBackend({ user = null, documents = {}, operations = {}
       return handlers[operation](input);
     }),
     auth: {
-      getCurrentUser,
+      getCurrentUser: async () => getCurrentUser(),
       onUserChange: (listener) => addEmitter(userEmitters, () => listener(getCurrentUser())),
       getRoleClaim: async () => currentUser.role,
       refreshToken: jest.fn(async () => {}),

@@ -10,6 +10,7 @@ import { RootNavigator } from '@/app/RootNavigator';
 import type { User } from '@/domain/model/user';
 import { deviceServices } from '@/lib/device';
 import type { AppServices } from '@/lib/services';
+import { usePasswordOffer } from '@/store/passwordOffer';
 import { setPendingLink } from '@/store/pendingLink';
 import { useIsUpdateRequired } from '@/store/updateRequired';
 
@@ -36,6 +37,7 @@ afterEach(async () => {
   await AsyncStorage.clear();
   onlineManager.setOnline(true);
   useIsUpdateRequired.setState(false);
+  usePasswordOffer.setState(null);
   setPendingLink(null);
 });
 
