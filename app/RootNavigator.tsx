@@ -1,10 +1,13 @@
 import { useContext, useEffect, type ReactElement } from 'react';
 
+import { showToast } from '@/components/ui/primitives';
+import { usePushMessages } from '@/hooks/usePush';
 import { SessionContext, useSession } from '@/hooks/useSession';
 import { setPendingLink } from '@/store/pendingLink';
 import { useIsUpdateRequired } from '@/store/updateRequired';
 
 import { AdminNavigator } from './admin/AdminNavigator';
+import { AccountSetup } from './auth/AccountSetup';
 import { AuthNavigator } from './auth/AuthNavigator';
 import { CustomerNavigator } from './customer/CustomerNavigator';
 import { DriverNavigator } from './driver/DriverNavigator';
@@ -13,6 +16,7 @@ import { UpdateRequiredScreen } from './UpdateRequiredScreen';
 
 function RoleNavigator(): ReactElement {
   const { role } = useSession();
+  usePushMessages(({ title }) => showToast(title, 'info'));
 
   // The navigator reads the pending link on its first render, and follows later links itself.
   useEffect(() => {
@@ -39,7 +43,9 @@ export function RootNavigator(): ReactElement {
   if (!session) return <AuthNavigator />;
   return (
     <ProfileProvider>
-      <RoleNavigator />
+      <AccountSetup>
+        <RoleNavigator />
+      </AccountSetup>
     </ProfileProvider>
   );
 }

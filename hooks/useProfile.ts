@@ -3,6 +3,8 @@ import { createContext, useContext, useEffect, useRef } from 'react';
 
 import type { Role, User } from '@/domain/model/user';
 import type { WritableFields } from '@/lib/backend/types';
+import { isOnline } from '@/lib/connectivity';
+import { UnreachableError } from '@/lib/errors';
 
 import { useLiveDocument } from './useLiveQuery';
 import { useServices } from './useServices';
@@ -22,7 +24,11 @@ export function useUpdateProfile(): Mutation<WritableFields['users']> {
   const { database } = useServices().backend;
   const { userId } = useSession();
   return useSingleFlightMutation({
-    mutationFn: (fields) => database.updateDocument('users', userId, fields),
+    mutationFn: async (fields) => {
+      // Firestore would hold an offline write in memory, and lose it if the app closed.
+      if (!isOnline()) throw new UnreachableError();
+      await database.updateDocument('users', userId, fields);
+    },
   });
 }
 

@@ -1,4 +1,5 @@
 import { Refusal, type RefusalCode } from '@/domain/refusal';
+import { TimeoutError } from '@/lib/timeout';
 
 /** No answer arrived, so the request may or may not have been applied. */
 export class UnreachableError extends Error {
@@ -16,7 +17,7 @@ export function isRefusal(error: unknown, ...codes: RefusalCode[]): error is Ref
 /** A sentence for the user. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof Refusal) return error.message;
-  if (error instanceof UnreachableError)
-    return 'We couldn’t reach Brimful. Check your connection and try again.';
-  return 'Something went wrong. Please try again.';
+  if (!(error instanceof UnreachableError)) return 'Something went wrong. Please try again.';
+  const problem = error.cause instanceof TimeoutError ? 'That took too long.' : 'We couldn’t reach Brimful.';
+  return `${problem} Check your connection and try again.`;
 }

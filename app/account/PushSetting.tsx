@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { ErrorBanner } from '@/components/ui/account/ErrorBanner';
+import { Banner, ListGroup, SwitchRow } from '@/components/ui/primitives';
+import { usePushStatus, useSetPushEnabled } from '@/hooks/usePush';
+import { getErrorMessage } from '@/lib/errors';
+
+export function PushSetting(): ReactElement {
+  const status = usePushStatus();
+  const { mutate: setPushEnabled, variables: wasRequested, data: wasEnabled, error } = useSetPushEnabled();
+
+  if (status === 'unavailable') {
+    return (
+      <Banner
+        tone="neutral"
+        message="Push notifications aren’t available yet. Updates show here in the app."
+      />
+    );
+  }
+  return (
+    <>
+      <ListGroup>
+        <SwitchRow
+          title="Push notifications"
+          subtitle={
+            status === 'enabled' ? 'Updates are sent to this phone.' : 'Updates show in the app only.'
+          }
+          value={status === 'enabled'}
+          onChange={(isEnabled) => setPushEnabled(isEnabled)}
+        />
+      </ListGroup>
+      {wasRequested && wasEnabled === false && (
+        <Banner
+          tone="warning"
+          message="Notifications are blocked. Allow them for Brimful in your phone’s settings."
+        />
+      )}
+      <ErrorBanner message={error && getErrorMessage(error)} />
+    </>
+  );
+}

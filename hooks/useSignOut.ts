@@ -1,0 +1,20 @@
+import noop from 'lodash/noop';
+
+import { usePushToken } from './usePush';
+import { useServices } from './useServices';
+import { useSingleFlightMutation, type Mutation } from './useSingleFlightMutation';
+
+const UNREGISTER_TIMEOUT_MS = 3_000;
+
+export function useSignOut(): Mutation {
+  const { auth, call } = useServices().backend;
+  const token = usePushToken();
+  return useSingleFlightMutation({
+    mutationFn: async () => {
+      // Best effort, because signing out must also work offline.
+      if (token)
+        await call('unregisterPushToken', { token }, { timeoutMs: UNREGISTER_TIMEOUT_MS }).catch(noop);
+      await auth.signOut();
+    },
+  });
+}
