@@ -40,7 +40,7 @@ export async function getLaunchChecklist({ db, clock, payments }: Services): Pro
   ]);
   return {
     hasBusinessDetails: settings.sellerAbn !== '',
-    hasCurrentFeed: (feedStatus?.lastSuccessAt ?? 0) > clock.now() - DAY_MS,
+    hasCurrentFeed: (feedStatus?.newestObservedAt ?? 0) > clock.now() - DAY_MS,
     hasPaymentProvider: payments !== null,
     areas: await Promise.all(areas.map((area) => getAreaReadiness(db, area))),
   };

@@ -1,22 +1,17 @@
 import orderBy from 'lodash/orderBy';
 
 import type { WaitlistCount } from '@/domain/api/reports';
+import { CAPITAL_CITIES } from '@/domain/cities';
 
-import { getCollection, readQuery } from '../core/firestore';
+import { getCollection } from '../core/firestore';
 import type { Services } from '../core/services';
 
-/** Firestore has no GROUP BY, so this seeks to each distinct city in the index and counts its entries. */
 export async function getWaitlistCounts({ db }: Services): Promise<WaitlistCount[]> {
-  const waitlist = getCollection(db, 'waitlist');
-  const firstByCity = waitlist.orderBy('city').limit(1);
-  const counts: WaitlistCount[] = [];
-
-  let [entry] = await readQuery(firstByCity);
-  while (entry) {
-    const { city } = entry;
-    const aggregate = await waitlist.where('city', '==', city).count().get();
-    counts.push({ city, entryCount: aggregate.data().count });
-    [entry] = await readQuery(firstByCity.startAfter(city));
-  }
-  return orderBy(counts, 'entryCount', 'desc');
+  const counts = await Promise.all(
+    CAPITAL_CITIES.map(async ({ name }) => {
+      const aggregate = await getCollection(db, 'waitlist').where('city', '==', name).count().get();
+      return { city: name, entryCount: aggregate.data().count };
+    }),
+  );
+  return orderBy(counts, 'entryCount', 'desc').filter(({ entryCount }) => entryCount > 0);
 }

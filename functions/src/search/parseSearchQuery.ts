@@ -7,9 +7,13 @@ export interface SearchTerms {
   email: string;
 }
 
-/** Crockford base 32 decodes O as 0, and I and L as 1. The first group of five characters is enough. */
+/** Accepts an invoice number too, which is "INV", the reference and an optional revision. */
 function parseReference(query: string): string | null {
-  const characters = normalizePlate(query).replace(/^#/, '').replace(/O/g, '0').replace(/[IL]/g, '1');
+  const unprefixed = normalizePlate(query)
+    .replace(/^#/, '')
+    .replace(/^INV(\w{10})\d*$/, '$1');
+  // Crockford base 32 decodes O as 0, and I and L as 1.
+  const characters = unprefixed.replace(/O/g, '0').replace(/[IL]/g, '1');
   return /^[0-9A-Z]{5,10}$/.test(characters) ? `${characters.slice(0, 5)}-${characters.slice(5)}` : null;
 }
 
