@@ -6,7 +6,8 @@ import type { Card, User } from '@/domain/model/user';
 import { isOpenStatus } from '@/domain/orders/status';
 import { Refusal } from '@/domain/refusal';
 
-import { getCollection, getReference, readDocument, readQuery } from '../core/firestore';
+import { lockProfile } from '../accounts/profile';
+import { getCollection, getReference, readQuery } from '../core/firestore';
 import type { Handlers } from '../core/handler';
 import { describeError } from '../core/logger';
 import { consumeRateLimit } from '../core/rateLimit';
@@ -24,8 +25,7 @@ async function updateCards(
 ): Promise<void> {
   const reference = getReference(db, 'users', userId);
   await db.runTransaction(async (transaction) => {
-    const user = await readDocument(reference, transaction);
-    if (!user) throw new Refusal('unauthenticated', 'This account has been deleted.');
+    const user = await lockProfile(db, transaction, userId);
     transaction.update(reference, await mutate(user, transaction));
   });
 }

@@ -6,11 +6,10 @@ import type { BusinessSettings } from '@/domain/model/admin';
 import type { User } from '@/domain/model/user';
 import { Refusal } from '@/domain/refusal';
 
+import { createSignInRefusal } from '../accounts/profile';
 import { getBusinessSettingsReference } from './businessSettings';
 import { getReference, readDocument, readDocuments } from './firestore';
 import type { CallOrigin } from './handler';
-
-const SIGN_IN_MESSAGE = 'Sign in again to continue.';
 
 function assertSupportedVersion(appVersion: string, settings: BusinessSettings | null): void {
   if (settings && isVersionBelow(appVersion, settings.minimumAppVersion)) {
@@ -32,7 +31,7 @@ export async function authorizeCall(
   }
 
   const { identity } = origin;
-  if (!identity) throw new Refusal('unauthenticated', SIGN_IN_MESSAGE);
+  if (!identity) throw createSignInRefusal();
   const [settings, user] = await readDocuments(db, [
     settingsReference,
     getReference(db, 'users', identity.userId),
@@ -40,8 +39,7 @@ export async function authorizeCall(
   assertSupportedVersion(envelope.appVersion, settings);
 
   // An ID token outlives a revocation or a role change by up to an hour, so the document must agree.
-  if (!user || identity.signedInAt < user.tokensValidAfter)
-    throw new Refusal('unauthenticated', SIGN_IN_MESSAGE);
+  if (!user || identity.signedInAt < user.tokensValidAfter) throw createSignInRefusal();
   if (access !== 'signedIn' && (identity.role !== access || user.role !== access)) {
     throw new Refusal('forbidden', 'Your account isn’t allowed to do that.');
   }

@@ -2,7 +2,6 @@ import {
   Timestamp,
   type CollectionReference,
   type DocumentReference,
-  type DocumentSnapshot,
   type Firestore,
   type Query,
   type Transaction,
@@ -50,10 +49,10 @@ type DataOf<References> = {
 
 /** Reads `references` in one round trip. A missing document is null. */
 export async function readDocuments<References extends DocumentReference<unknown>[]>(
-  reader: { getAll(...references: DocumentReference<unknown>[]): Promise<DocumentSnapshot<unknown>[]> },
+  reader: Firestore | Transaction,
   references: [...References],
 ): Promise<DataOf<References>> {
-  const snapshots = references.length > 0 ? await reader.getAll(...references) : [];
+  const snapshots = references.length > 0 ? await reader.getAll(...(references as DocumentReference[])) : [];
   return snapshots.map((snapshot) => snapshot.data() ?? null) as DataOf<References>;
 }
 

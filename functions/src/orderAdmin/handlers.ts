@@ -6,6 +6,7 @@ import { getRefundableCents } from '@/domain/orders/amounts';
 import { Refusal } from '@/domain/refusal';
 
 import { recordStaffAction } from '../core/auditLog';
+import { getReference, readDocument } from '../core/firestore';
 import type { Handlers } from '../core/handler';
 import type { Services } from '../core/services';
 import { applyLitresCorrection } from '../orders/billing';
@@ -112,8 +113,8 @@ export const orderAdminHandlers: Handlers<keyof typeof orderAdminOperations> = {
       };
     }),
 
-  retryPayment: (services, input, admin) =>
-    updateOrderAsAdmin(services, input, admin, (order, customer) => {
+  async retryPayment(services, input, admin) {
+    await updateOrderAsAdmin(services, input, admin, (order, customer) => {
       const { owingCents, failedRefundCents } = order.payment;
       if (failedRefundCents > 0) {
         return {
@@ -125,7 +126,11 @@ export const orderAdminHandlers: Handlers<keyof typeof orderAdminOperations> = {
       const card = findDefaultCard(customer);
       if (!card) throw new Refusal('invalidState', 'This customer has no card to charge.');
       return { order: selectCard(order, card), summary: `Retried a charge of ${formatCents(owingCents)}` };
-    }),
+    });
+    const payment = (await readDocument(getReference(services.db, 'orders', input.orderId)))?.payment;
+    if (payment?.declineMessage || payment?.failedRefundCents)
+      throw new Refusal('cardDeclined', 'It was declined again.');
+  },
 
   waiveOwing: (services, input, admin) =>
     updateOrderAsAdmin(services, input, admin, (order) => {

@@ -3,6 +3,7 @@ import type { PaymentAttempt } from '@/domain/model/paymentAttempt';
 import type { User } from '@/domain/model/user';
 import { Refusal } from '@/domain/refusal';
 
+import { createSignInRefusal } from '../accounts/profile';
 import { getReference, readDocuments } from '../core/firestore';
 import type { Services } from '../core/services';
 import { closeAttempt } from '../payments/applyPaymentResult';
@@ -33,7 +34,7 @@ function findOrCreateHoldAttempt(
     ]);
     if (existingAttempt?.userId === userId) return { attempt: existingAttempt, isRetry: true };
     if (existingAttempt) throw new Refusal('alreadyExists', 'That order can’t be placed. Start a new order.');
-    if (!customer) throw new Refusal('unauthenticated', 'This account has been deleted.');
+    if (!customer) throw createSignInRefusal();
 
     const request = await validateOrderRequest(services, { input, customer, car, quote });
     const order = buildDraftOrder(request, clock.now());
