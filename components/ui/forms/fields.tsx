@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import {
   ChipGroup,
+  ChoiceCard,
   Field,
   Select,
   SwitchRow,
@@ -71,4 +72,21 @@ export function FormChipGroup<Value extends string | number>({
 export function FormSwitchRow({ name, ...props }: BoundProps<SwitchRowProps>): ReactElement {
   const { value, setValue } = useFieldBinding<boolean>(name);
   return <SwitchRow {...props} value={value} onChange={setValue} />;
+}
+
+export function FormCheckbox({
+  name,
+  label,
+  title,
+}: {
+  name: string;
+  label: string;
+  title: string;
+}): ReactElement {
+  const { value, error, setValue } = useFieldBinding<boolean>(name);
+  return (
+    <Field label={label} error={error}>
+      <ChoiceCard role="checkbox" title={title} isSelected={value} onPress={() => setValue(!value)} />
+    </Field>
+  );
 }

@@ -1,2 +1,3 @@
 export { DiscardGuard } from './DiscardGuard';
-export { FormChipGroup, FormSelect, FormSwitchRow, FormTextField } from './fields';
+export { FormCheckbox, FormChipGroup, FormSelect, FormSwitchRow, FormTextField } from './fields';
+export { FormScreen } from './FormScreen';

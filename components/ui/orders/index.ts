@@ -1,3 +1,4 @@
+export { FuelCapPhoto } from './FuelCapPhoto';
 export { GradeTag } from './GradeTag';
 export { NumberPlate } from './NumberPlate';
 export { OrderReceipt } from './OrderReceipt';

@@ -8,7 +8,7 @@ import type { EmptyStateProps } from './EmptyState';
 import { QueryView, type QueryState } from './QueryView';
 import { ScreenFrame, useScreenBodyStyle, type ScreenFrameProps } from './ScreenFrame';
 import { SkeletonList } from './Skeleton';
-import { Stack } from './Stack';
+import { Divider, Stack } from './Stack';
 
 interface ListScreenProps<Item> extends ScreenFrameProps {
   query: QueryState<readonly Item[]>;
@@ -19,6 +19,8 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   listFooter?: ReactNode;
   skeleton?: ReactNode;
   empty?: EmptyStateProps;
+  /** Separates items with lines instead of gaps, for `ListRow` items. */
+  hasDividers?: boolean;
   isLoadingMore?: boolean;
   onEndReached?: () => void;
 }
@@ -32,6 +34,7 @@ export function ListScreen<Item>({
   listFooter,
   skeleton,
   empty,
+  hasDividers,
   isLoadingMore,
   onEndReached,
   ...frameProps
@@ -44,7 +47,10 @@ export function ListScreen<Item>({
         tabIndex={0}
         data={query.data}
         keyExtractor={getKey}
-        renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
+        renderItem={({ item, index }) => (
+          <View style={!hasDividers && styles.item}>{renderItem(item, index)}</View>
+        )}
+        ItemSeparatorComponent={hasDividers ? Divider : undefined}
         ListHeaderComponent={
           <Stack gap="lg" style={Boolean(listHeader ?? query.error) && styles.item}>
             {listHeader}

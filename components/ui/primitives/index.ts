@@ -7,6 +7,7 @@ export { Chip, ChipGroup, type ChipGroupProps, type Option } from './Chip';
 export { ChoiceCard } from './ChoiceCard';
 export { ConfirmSheet } from './ConfirmSheet';
 export { EmptyState, type EmptyStateProps } from './EmptyState';
+export { ErrorBanner } from './ErrorBanner';
 export { Field } from './Field';
 export { Icon, IconTile, type IconName } from './Icon';
 export { IconButton } from './IconButton';

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { QueryView, Screen } from '@/components/ui/primitives';
+import type { ResolvedDraft } from '@/domain/orders/draft';
+import { useOrderSelection } from '@/hooks/useOrderSelection';
+
+import { useCustomerNavigation } from '../routes';
+
+interface OrderSelectionGateProps {
+  children: (selection: ResolvedDraft) => ReactElement;
+}
+
+/** Renders an ordering screen once there is a car to order for, and otherwise explains why there is none. */
+export function OrderSelectionGate({ children }: OrderSelectionGateProps): ReactElement {
+  const navigation = useCustomerNavigation();
+  const selection = useOrderSelection();
+  if (selection.data) return children(selection.data);
+
+  return (
+    <Screen title="Order fuel">
+      <QueryView
+        query={selection}
+        empty={{
+          icon: 'car-sport-outline',
+          title: 'No car to fill',
+          message: 'Each car can have one order at a time.',
+          action: { label: 'Add car', onPress: () => navigation.navigate('AddCar') },
+        }}
+      />
+    </Screen>
+  );
+}

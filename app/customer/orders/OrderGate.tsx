@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { QueryView, Screen } from '@/components/ui/primitives';
+import type { Order } from '@/domain/model/order';
+import { useLiveDocument } from '@/hooks/useLiveQuery';
+
+interface OrderGateProps {
+  orderId: string;
+  children: (order: Order) => ReactElement;
+}
+
+/** Renders a screen for the live order, or the reason that the order is not available. */
+export function OrderGate({ orderId, children }: OrderGateProps): ReactElement {
+  const query = useLiveDocument('orders', orderId);
+  if (query.data) return children(query.data);
+
+  return (
+    <Screen title="Your order">
+      <QueryView
+        query={query}
+        empty={{
+          icon: 'receipt-outline',
+          title: 'Order not found',
+          message: 'Check that you’re signed in to the account that placed it.',
+        }}
+      />
+    </Screen>
+  );
+}

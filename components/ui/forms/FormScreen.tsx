@@ -1,0 +1,43 @@
+import { FormikProvider, type FormikContextType } from 'formik';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Banner, Button, Screen } from '../primitives';
+import { DiscardGuard } from './DiscardGuard';
+
+interface FormScreenProps<Values> extends Omit<ComponentProps<typeof Screen>, 'footer'> {
+  /** The result of `useForm`. */
+  form: FormikContextType<Values> & { submit: () => void; submitError: string | undefined };
+  submitLabel: string;
+  /** Allows leaving with unsaved input, without a confirmation. */
+  isDiscardable?: boolean;
+}
+
+/** A screen that holds one form, with a pinned submit button and protection for unsaved input. */
+export function FormScreen<Values>({
+  form,
+  submitLabel,
+  isDiscardable,
+  ...screenProps
+}: FormScreenProps<Values>): ReactElement {
+  // The invalid field may be scrolled out of view.
+  const hasFieldErrors = form.submitCount > 0 && !form.isValid;
+  return (
+    <FormikProvider value={form}>
+      <Screen
+        {...screenProps}
+        footer={
+          <>
+            {form.submitError ? <Banner tone="error" message={form.submitError} /> : null}
+            <Button
+              label={submitLabel}
+              detail={hasFieldErrors ? 'Check the highlighted details' : undefined}
+              isLoading={form.isSubmitting}
+              onPress={form.submit}
+            />
+          </>
+        }
+      />
+      <DiscardGuard isDirty={form.dirty && !form.isSubmitting && !isDiscardable} />
+    </FormikProvider>
+  );
+}
