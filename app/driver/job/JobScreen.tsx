@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+
+import { CarIdentity, JobLocation, JobStatusBadge } from '@/components/ui/driver';
+import { Card, Row, Screen, showToast, Stack, Text } from '@/components/ui/primitives';
+import { isOpenJob, type DriverJob } from '@/domain/jobs/driverJob';
+import { describeLimit, formatAmount } from '@/domain/jobs/jobText';
+import { formatWindow } from '@/domain/time';
+import { useNow } from '@/hooks/useNow';
+
+import { useOutboxHeader } from '../outbox/useOutboxHeader';
+import type { DriverScreenProps } from '../routes';
+import { JobActions } from './JobActions';
+import { JobLoader } from './JobLoader';
+import { JobOutcome } from './JobOutcome';
+import { JobProblems } from './JobProblems';
+
+function openUrl(url: string): void {
+  Linking.openURL(url).catch(() => showToast('This phone has no app for that.', 'error'));
+}
+
+function JobDetail({ job, isOnSite }: { job: DriverJob; isOnSite: boolean }): ReactElement {
+  const header = useOutboxHeader();
+  const now = useNow();
+  const isOpen = isOpenJob(job);
+  const isOverdue = isOpen && job.windowEnd < now;
+
+  return (
+    <Screen {...header} title="Job" footer={isOpen && <JobActions job={job} isOnSite={isOnSite} now={now} />}>
+      <Row justify="space-between" wrap>
+        <JobStatusBadge job={job} />
+        <Text variant="smallStrong" color={isOverdue ? 'error' : 'muted'}>
+          {`${isOverdue ? 'Overdue · ' : ''}${formatWindow(job, now)}`}
+        </Text>
+      </Row>
+      {!isOpen && <JobOutcome job={job} now={now} />}
+      <Stack gap="sm">
+        <CarIdentity job={job} />
+        {(isOpen || job.status === 'delivered') && (
+          <Card tone="neutral">
+            <Text variant="heading" align="center">
+              {isOpen ? describeLimit(job) : `${formatAmount(job)} pumped`}
+            </Text>
+          </Card>
+        )}
+      </Stack>
+      <JobLocation job={job} onOpenUrl={openUrl} />
+      {isOpen && <JobProblems job={job} />}
+      <Text variant="caption" color="muted" align="center" selectable>
+        {`Order ${job.reference}`}
+      </Text>
+    </Screen>
+  );
+}
+
+export function JobScreen({ route }: DriverScreenProps<'Job'>): ReactElement {
+  const { jobId, currentCarParkId } = route.params;
+  return (
+    <JobLoader jobId={jobId}>
+      {(job) => <JobDetail key={job.id} job={job} isOnSite={job.carParkId === currentCarParkId} />}
+    </JobLoader>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/primitives';
+import { summariseNotices } from '@/domain/jobs/jobLog';
+import { useUnconfirmedFills } from '@/hooks/driver/useCompletionForm';
+import { useJobNotices } from '@/hooks/driver/useJobNotices';
+
+import { useDriverNavigation } from '../routes';
+
+const REMOVED_JOB_HINT = 'Already pumped? Open the job in History to record the litres.';
+
+export function JobAlerts(): ReactElement {
+  const navigation = useDriverNavigation();
+  const unconfirmedFills = useUnconfirmedFills();
+  const { notices, dismissNotices } = useJobNotices();
+  const hasRemovedJob = notices.some(({ type }) => type === 'cancelled' || type === 'withdrawn');
+  const noticeLines = [...summariseNotices(notices), ...(hasRemovedJob ? [REMOVED_JOB_HINT] : [])];
+
+  return (
+    <>
+      {unconfirmedFills.map((job) => (
+        <Banner
+          key={job.id}
+          tone="warning"
+          title={`${job.car.plate} isn’t completed yet`}
+          message="The litres you typed are still here."
+          action={{ label: 'Finish it', onPress: () => navigation.navigate('Complete', { jobId: job.id }) }}
+        />
+      ))}
+      {notices.length > 0 && (
+        <Banner
+          tone={hasRemovedJob ? 'warning' : 'info'}
+          icon="notifications-outline"
+          title="Your jobs have changed"
+          message={noticeLines.join('\n')}
+          action={{ label: 'Got it', onPress: dismissNotices }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { describeCar } from '@/domain/jobs/jobText';
+import type { Job } from '@/domain/model/job';
+
+import { GradeTag, NumberPlate } from '../orders';
+import { Stack, Text } from '../primitives';
+
+/** What the driver checks before pumping, large enough to read at arm's length. */
+export function CarIdentity({ job }: { job: Job }): ReactElement {
+  return (
+    <Stack gap="sm">
+      <NumberPlate plate={job.car.plate} size="large" />
+      <Text variant="heading" align="center">
+        {describeCar(job)}
+      </Text>
+      <GradeTag grade={job.car.fuelGrade} size="large" />
+    </Stack>
+  );
+}

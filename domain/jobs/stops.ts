@@ -1,0 +1,74 @@
+import groupBy from 'lodash/groupBy';
+import min from 'lodash/min';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+
+import type { CarParkSummary } from '../model/carPark';
+import type { DeliveryWindow } from '../model/serviceArea';
+import { toLocalDate } from '../time';
+import { isOpenJob, type DriverJob } from './driverJob';
+
+/** The open jobs of one window in one car park. */
+export interface Stop {
+  key: string;
+  window: DeliveryWindow;
+  carPark: CarParkSummary;
+  /** Null if the planner has not ordered any of the jobs. */
+  routeIndex: number | null;
+  /** By level, then bay. */
+  jobs: DriverJob[];
+}
+
+function getStopKey(job: DriverJob): string {
+  return `${job.windowStart}:${job.carParkId}`;
+}
+
+/** A key that sorts "B2" before "b10", and "Level 3" with "3". */
+function toNaturalSortKey(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/^(level|bay)|\s/g, '')
+    .replace(/\d+/g, (digits) => digits.padStart(6, '0'));
+}
+
+function sortBySpot(jobs: DriverJob[]): DriverJob[] {
+  return sortBy(jobs, [(job) => toNaturalSortKey(job.level), (job) => toNaturalSortKey(job.bay), 'id']);
+}
+
+/** The open jobs in the same window and car park as `job`. */
+export function listStopJobs(jobs: DriverJob[], job: DriverJob): DriverJob[] {
+  return sortBySpot(jobs.filter((other) => isOpenJob(other) && getStopKey(other) === getStopKey(job)));
+}
+
+function groupIntoStops(jobs: DriverJob[]): Stop[] {
+  return uniqBy(jobs.filter(isOpenJob), getStopKey).map((job) => {
+    const stopJobs = listStopJobs(jobs, job);
+    const routeIndex = min(stopJobs.map((stopJob) => stopJob.routeIndex)) ?? null;
+    return { key: getStopKey(job), window: job, carPark: job.carPark, routeIndex, jobs: stopJobs };
+  });
+}
+
+/** In route order if every stop is planned. Otherwise by window, with planned stops first, then by car park. */
+function sortStops(stops: Stop[]): Stop[] {
+  const isPlanned = stops.every((stop) => stop.routeIndex !== null);
+  return sortBy(stops, isPlanned ? ['routeIndex'] : ['window.windowStart', 'routeIndex', 'carPark.name']);
+}
+
+/** Each day is sorted on its own, because tomorrow's jobs are not planned yet. */
+export function listStops(jobs: DriverJob[]): Stop[] {
+  const stops = sortBy(groupIntoStops(jobs), 'window.serviceDate');
+  return Object.values(groupBy(stops, 'window.serviceDate')).flatMap(sortStops);
+}
+
+/** True for today's windows and for earlier ones. */
+export function isDue(window: DeliveryWindow, now: number): boolean {
+  return window.serviceDate <= toLocalDate(now, window.utcOffsetMinutes);
+}
+
+/** The rest of the stop comes first, then the route. Never a job of a later day than `finishedJob` and `now`. */
+export function findNextJob(jobs: DriverJob[], finishedJob: DriverJob, now: number): DriverJob | undefined {
+  const candidates = jobs.filter(
+    (job) => job.id !== finishedJob.id && (isDue(job, now) || job.serviceDate <= finishedJob.serviceDate),
+  );
+  return listStopJobs(candidates, finishedJob)[0] ?? listStops(candidates)[0]?.jobs[0];
+}
