@@ -4,24 +4,41 @@ import type { ReactElement } from 'react';
 
 import { accountScreens } from '@/app/account/accountScreens';
 import { ProfileScreen } from '@/app/account/ProfileScreen';
-import { accountLinks } from '@/app/account/routes';
-import { LinkedNavigationContainer, type LinkTable } from '@/app/LinkedNavigationContainer';
+import { LinkedNavigationContainer } from '@/app/LinkedNavigationContainer';
 import { createTabOptions, renderTabBar, useTabScreenOptions } from '@/components/ui/navigation';
+import { useAttentionItems } from '@/hooks/useAttention';
 
-import type { AdminStackParamList, AdminTabParamList } from './routes';
-
-const adminLinks: LinkTable<AdminStackParamList> = {
-  // Puts the tabs under a linked screen, so that Back has somewhere to go.
-  initialRouteName: 'Tabs',
-  screens: { Tabs: { screens: { Profile: 'profile' } }, ...accountLinks },
-};
+import { AttentionScreen } from './attention/AttentionScreen';
+import { AuditLogScreen } from './business/AuditLogScreen';
+import { BusinessSettingsScreen } from './business/BusinessSettingsScreen';
+import { SetupScreen } from './business/SetupScreen';
+import { StaffScreen } from './business/StaffScreen';
+import { CompaniesScreen } from './companies/CompaniesScreen';
+import { CompanyScreen } from './companies/CompanyScreen';
+import { CustomerScreen } from './customers/CustomerScreen';
+import { OrderScreen } from './orders/OrderScreen';
+import { ReportsScreen } from './reports/ReportsScreen';
+import { adminLinks, type AdminStackParamList, type AdminTabParamList } from './routes';
+import { SearchScreen } from './search/SearchScreen';
 
 const Stack = createNativeStackNavigator<AdminStackParamList>();
 const Tab = createBottomTabNavigator<AdminTabParamList>();
 
 function AdminTabs(): ReactElement {
+  const attentionCount = useAttentionItems().data?.length;
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={useTabScreenOptions({ hasRail: true })}>
+      <Tab.Screen
+        name="Attention"
+        component={AttentionScreen}
+        options={{ ...createTabOptions('Attention', 'alert-circle'), tabBarBadge: attentionCount }}
+      />
+      <Tab.Screen name="Setup" component={SetupScreen} options={createTabOptions('Setup', 'options')} />
+      <Tab.Screen
+        name="Reports"
+        component={ReportsScreen}
+        options={createTabOptions('Reports', 'bar-chart')}
+      />
       <Tab.Screen name="Profile" component={ProfileScreen} options={createTabOptions('Profile', 'person')} />
     </Tab.Navigator>
   );
@@ -32,6 +49,14 @@ export function AdminNavigator(): ReactElement {
     <LinkedNavigationContainer links={adminLinks}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={AdminTabs} />
+        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="Order" component={OrderScreen} />
+        <Stack.Screen name="Customer" component={CustomerScreen} />
+        <Stack.Screen name="Companies" component={CompaniesScreen} />
+        <Stack.Screen name="Company" component={CompanyScreen} />
+        <Stack.Screen name="Staff" component={StaffScreen} />
+        <Stack.Screen name="BusinessSettings" component={BusinessSettingsScreen} />
+        <Stack.Screen name="AuditLog" component={AuditLogScreen} />
         {accountScreens}
       </Stack.Navigator>
     </LinkedNavigationContainer>

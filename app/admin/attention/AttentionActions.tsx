@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+
+import { Button, QueryView, showToast, Skeleton } from '@/components/ui/primitives';
+import { sizes } from '@/constants/layout';
+import type { AttentionItem, AttentionKind } from '@/domain/model/admin';
+import type { Order } from '@/domain/model/order';
+import { getRefundableCents } from '@/domain/orders/amounts';
+import { getFeedProblem } from '@/domain/prices/feedHealth';
+import { useAdminDocument } from '@/hooks/useAdminRecords';
+import { useIsOnline } from '@/hooks/useConnectivity';
+import { useOperationMutation } from '@/hooks/useOperation';
+import { getErrorMessage } from '@/lib/errors';
+
+import { ConflictButtons } from '../actions/ConflictButtons';
+import { CompanyDecisionButtons } from '../actions/CompanyDecisionButtons';
+import { CorrectLitresButton } from '../actions/CorrectLitresButton';
+import { GoodwillButton, ResolveStoreRefundButton } from '../actions/creditActions';
+import { CallDriverButton, CancelOrderButton, ClearFlagButton, ReplyButton } from '../actions/orderActions';
+import { ExcessLitresButtons, OwingButtons, RetryRefundButton } from '../actions/paymentActions';
+import { RefundButton } from '../actions/RefundButton';
+
+interface OrderAttentionActionsProps {
+  kind: Exclude<AttentionKind, 'feed' | 'pendingCompany' | 'storeRefund'>;
+  subjectId: string;
+  order: Order;
+}
+
+function OrderAttentionActions({ kind, subjectId, order }: OrderAttentionActionsProps): ReactElement {
+  switch (kind) {
+    case 'owing':
+      return <OwingButtons order={order} />;
+    case 'refundFailed':
+      return <RetryRefundButton order={order} />;
+    case 'conflict':
+      return <ConflictButtons order={order} conflictId={subjectId} />;
+    case 'noPhoto':
+    case 'clockSkew':
+      return <ClearFlagButton order={order} flag={kind} />;
+    case 'zeroLitres':
+      return (
+        <>
+          <ClearFlagButton order={order} flag={kind} />
+          <CorrectLitresButton order={order} />
+        </>
+      );
+    case 'excessLitres':
+      return (
+        <>
+          <ExcessLitresButtons order={order} />
+          <CorrectLitresButton order={order} />
+        </>
+      );
+    case 'problemReport':
+      return (
+        <>
+          <ReplyButton order={order} />
+          {getRefundableCents(order) > 0 && <RefundButton order={order} />}
+          <GoodwillButton userId={order.userId} />
+        </>
+      );
+    case 'overdue':
+    case 'unacknowledged':
+    case 'unplannable':
+      return (
+        <>
+          <CallDriverButton order={order} />
+          <CancelOrderButton order={order} />
+        </>
+      );
+  }
+}
+
+function PollFeedButton(): ReactElement {
+  const poll = useOperationMutation('pollFeedNow', {
+    onSuccess: (status) => {
+      const problem = getFeedProblem(status, status.lastAttemptAt);
+      if (problem) showToast(problem.detail, 'error');
+      else showToast('Prices updated');
+    },
+    onError: (error) => showToast(getErrorMessage(error), 'error'),
+  });
+  return (
+    <Button
+      label="Poll now"
+      variant="secondary"
+      size="small"
+      isLoading={poll.isPending}
+      onPress={() => poll.mutate({})}
+    />
+  );
+}
+
+export function AttentionActions({ item }: { item: AttentionItem }): ReactElement | null {
+  const { kind, subjectId, orderId } = item;
+  const orderQuery = useAdminDocument('orders', orderId);
+  const isOnline = useIsOnline();
+
+  if (kind === 'feed') return <PollFeedButton />;
+  if (kind === 'pendingCompany') return <CompanyDecisionButtons companyId={subjectId} />;
+  if (kind === 'storeRefund') return <ResolveStoreRefundButton purchaseId={subjectId} />;
+  // The screen's banner already reports the offline state.
+  if (!isOnline && !orderQuery.data) return null;
+  return (
+    <QueryView query={orderQuery} skeleton={<Skeleton width={160} height={sizes.touchTarget} />}>
+      {(order) => <OrderAttentionActions kind={kind} subjectId={subjectId} order={order} />}
+    </QueryView>
+  );
+}

@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+
+import { DeliveryPhoto } from '@/app/customer/orders/DeliveryPhoto';
+import { Columns } from '@/components/ui/admin/Columns';
+import { DetailScreen } from '@/components/ui/admin/DetailScreen';
+import { OrderSummaryCard } from '@/components/ui/admin/OrderSummaryCard';
+import { PriceEvidenceTabs } from '@/components/ui/admin/PriceEvidenceTabs';
+import { OrderReceipt, OrderTimeline } from '@/components/ui/orders';
+import { Card, QueryView, Row, Section, Text } from '@/components/ui/primitives';
+import type { Order } from '@/domain/model/order';
+import { getRefundableCents } from '@/domain/orders/amounts';
+import { isOpenStatus } from '@/domain/orders/status';
+import { useAdminDocument } from '@/hooks/useAdminRecords';
+import { useNow } from '@/hooks/useNow';
+
+import { CorrectLitresButton } from '../actions/CorrectLitresButton';
+import { CancelOrderButton } from '../actions/orderActions';
+import { RefundButton } from '../actions/RefundButton';
+import type { AdminScreenProps } from '../routes';
+import { InvoiceSection } from './InvoiceSection';
+import { AttentionSection, AuditSection, ConflictSection, PaymentSection } from './orderSections';
+import { PeopleSection } from './PeopleSection';
+
+function OrderActions({ order }: { order: Order }): ReactElement | null {
+  const isOpen = isOpenStatus(order.status);
+  const isDelivered = order.status === 'delivered';
+  const isRefundable = getRefundableCents(order) > 0;
+  if (!isOpen && !isDelivered && !isRefundable) return null;
+  return (
+    <Row gap="sm" wrap>
+      {isOpen && <CancelOrderButton order={order} />}
+      {isDelivered && <CorrectLitresButton order={order} />}
+      {isRefundable && <RefundButton order={order} />}
+    </Row>
+  );
+}
+
+function OrderContent({ order }: { order: Order }): ReactElement {
+  const now = useNow();
+  return (
+    <Columns>
+      <>
+        <OrderSummaryCard order={order} now={now}>
+          <OrderActions order={order} />
+        </OrderSummaryCard>
+        <AttentionSection order={order} now={now} />
+        <ConflictSection order={order} now={now} />
+        {order.problem?.resolution ? (
+          <Section title="Problem report">
+            <Card gap="sm">
+              <Text>{`“${order.problem.description}”`}</Text>
+              <Text variant="small" color="muted">{`We replied: ${order.problem.resolution}`}</Text>
+            </Card>
+          </Section>
+        ) : null}
+        <PeopleSection order={order} />
+        <Section title="Timeline">
+          <Card>
+            <OrderTimeline order={order} now={now} />
+          </Card>
+        </Section>
+        {order.photoUrl !== null && <DeliveryPhoto photoPath={order.photoUrl} />}
+        <AuditSection order={order} now={now} />
+      </>
+      <>
+        <OrderReceipt order={order} />
+        <PaymentSection order={order} now={now} />
+        <InvoiceSection order={order} now={now} />
+        <Section title="Price evidence">
+          <PriceEvidenceTabs order={order} now={now} />
+        </Section>
+      </>
+    </Columns>
+  );
+}
+
+export function OrderDetail({ orderId, isPane }: { orderId: string; isPane?: boolean }): ReactElement {
+  const orderQuery = useAdminDocument('orders', orderId);
+  return (
+    <DetailScreen title={orderQuery.data ? `Order ${orderQuery.data.reference}` : 'Order'} isPane={isPane}>
+      <QueryView
+        query={orderQuery}
+        empty={{
+          icon: 'search-outline',
+          title: 'No such order',
+          message: 'Search for it by plate, email or reference.',
+        }}
+      >
+        {(order) => <OrderContent key={order.id} order={order} />}
+      </QueryView>
+    </DetailScreen>
+  );
+}
+
+export function OrderScreen({ route }: AdminScreenProps<'Order'>): ReactElement {
+  return <OrderDetail orderId={route.params.orderId} />;
+}
