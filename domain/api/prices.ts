@@ -23,7 +23,7 @@ const listPriceField = decimalField(
   `Enter cents per litre from ${MIN_CENTS_PER_LITRE} to ${MAX_CENTS_PER_LITRE}, like 209.9.`,
 )
   .nullable()
-  .defined('Enter a price, or leave it blank.');
+  .default(null);
 
 export const priceOperations = {
   getQuote: {

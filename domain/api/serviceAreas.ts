@@ -29,24 +29,29 @@ const hourField = integerField(0, 24, HOUR_MESSAGE).test(
   (hour) => hour % WINDOW_HOURS === 0,
 );
 
+/** Gives `field` the value `defaultValue` when it is omitted or left blank. */
+function addDefault(
+  field: yup.NumberSchema<number>,
+  defaultValue: number,
+): yup.NumberSchema<number, yup.AnyObject, number, 'd'> {
+  return field
+    .transform((value: unknown, original: unknown) => (original === '' ? undefined : value))
+    .default(defaultValue);
+}
+
+const { automatic, roadFactor, speedKmh, minutesPerFill, entryMinutes, assignLeadMinutes } =
+  DEFAULT_DISPATCH_SETTINGS;
+
 const dispatchField = yup
   .object({
-    automatic: booleanField.default(DEFAULT_DISPATCH_SETTINGS.automatic),
+    automatic: booleanField.default(automatic),
     /** Null means the centre of the area. */
     depot: optionalPositionField,
-    roadFactor: numberField(1, 3, 'Enter a number from 1 to 3.').default(
-      DEFAULT_DISPATCH_SETTINGS.roadFactor,
-    ),
-    speedKmh: numberField(5, 110, 'Enter a speed from 5 to 110.').default(DEFAULT_DISPATCH_SETTINGS.speedKmh),
-    minutesPerFill: numberField(1, 60, 'Enter 1 to 60 minutes.').default(
-      DEFAULT_DISPATCH_SETTINGS.minutesPerFill,
-    ),
-    entryMinutes: numberField(0, 60, 'Enter 0 to 60 minutes.').default(
-      DEFAULT_DISPATCH_SETTINGS.entryMinutes,
-    ),
-    assignLeadMinutes: integerField(10, 2880, 'Enter 10 to 2880 minutes.').default(
-      DEFAULT_DISPATCH_SETTINGS.assignLeadMinutes,
-    ),
+    roadFactor: addDefault(numberField(1, 3, 'Enter a number from 1 to 3.'), roadFactor),
+    speedKmh: addDefault(numberField(5, 110, 'Enter a speed from 5 to 110.'), speedKmh),
+    minutesPerFill: addDefault(numberField(1, 60, 'Enter 1 to 60 minutes.'), minutesPerFill),
+    entryMinutes: addDefault(numberField(0, 60, 'Enter 0 to 60 minutes.'), entryMinutes),
+    assignLeadMinutes: addDefault(integerField(10, 2880, 'Enter 10 to 2880 minutes.'), assignLeadMinutes),
   })
   .typeError(DISPATCH_MESSAGE)
   .nonNullable(DISPATCH_MESSAGE)
@@ -66,7 +71,8 @@ export const serviceAreaOperations = {
       closingHour: hourField
         .moreThan(yup.ref('openingHour'), 'Choose a time after opening.')
         .default(DEFAULT_AREA_SETTINGS.closingHour),
-      jobsPerWindow: integerField(1, 100_000, 'Enter a whole number from 1 to 100000.').default(
+      jobsPerWindow: addDefault(
+        integerField(1, 100_000, 'Enter a whole number from 1 to 100000.'),
         DEFAULT_AREA_SETTINGS.jobsPerWindow,
       ),
       active: booleanField,

@@ -1,4 +1,5 @@
 import minBy from 'lodash/minBy';
+import truncate from 'lodash/truncate';
 import Papa from 'papaparse';
 import { ValidationError } from 'yup';
 
@@ -54,11 +55,13 @@ function findHeader(text: string): Header {
 }
 
 /** No coordinate or clearance reaches 1,000, so a comma is always the decimal separator. */
-function normalizeNumber(cell: string): string {
-  return cell
+function parseNumberCell(cell: string): number | null {
+  if (cell === '') return null;
+  const text = cell
     .replace(',', '.')
     .replace(/^[−–]/, '-')
-    .replace(/^['+]|(°|m|metres)$/gi, '');
+    .replace(/^'|\s*(°|m|metres)$/gi, '');
+  return /^[+-]?[\d.]+(e[+-]?\d+)?$/i.test(text) ? Number(text) : NaN;
 }
 
 /** Throws a `ValidationError` that names the first invalid cell. */
@@ -75,14 +78,27 @@ function parseRow(cells: string[], header: Header, columnIndexes: ColumnIndexes)
   return carParkRowSchema.validateSync({
     name: getCell('name').replace(/\s+/g, ' '),
     address: getCell('address').replace(/\s+/g, ' '),
-    lat: normalizeNumber(getCell('lat')),
-    lng: normalizeNumber(getCell('lng')),
+    lat: parseNumberCell(getCell('lat')),
+    lng: parseNumberCell(getCell('lng')),
     type: getCell('type').toLowerCase() || null,
     companyName: getCell('companyName'),
-    clearanceMetres: normalizeNumber(getCell('clearanceMetres')),
+    clearanceMetres: parseNumberCell(getCell('clearanceMetres')),
     accessNotes: getCell('accessNotes'),
     driverNotes: getCell('driverNotes'),
   });
+}
+
+function describeRowError(
+  error: ValidationError,
+  cells: string[],
+  columnIndexes: ColumnIndexes,
+): Omit<RowError, 'rowNumber'> {
+  const cellsByField = Object.fromEntries([...columnIndexes].map(([field, index]) => [field, cells[index]]));
+  const invalidCell = truncate(cellsByField[error.path ?? '']);
+  return {
+    name: truncate(cellsByField.name, { length: LIMITS.textLength }),
+    message: invalidCell ? `Found “${invalidCell}”. ${error.message}` : error.message,
+  };
 }
 
 /** The rows below `header`, without empty rows and repeats of the header. */
@@ -122,8 +138,7 @@ export function parseCarParkCsv(fileText: string): ParsedCsv {
       parsed.rows.push({ rowNumber, carPark: parseRow(cells, header, columnIndexes) });
     } catch (error) {
       if (!ValidationError.isError(error)) throw error;
-      const name = (cells[columnIndexes.get('name') ?? -1] ?? '').slice(0, LIMITS.textLength);
-      parsed.errors.push({ rowNumber, name, message: error.message });
+      parsed.errors.push({ rowNumber, ...describeRowError(error, cells, columnIndexes) });
     }
   }
   return parsed;

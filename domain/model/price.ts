@@ -73,11 +73,9 @@ export interface AverageRange {
   lowestCentsPerLitre: number;
   meanCentsPerLitre: number;
   highestCentsPerLitre: number;
-  pricedCarParkCount: number;
 }
 
 export interface PriceCoverage {
-  activeCarParkCount: number;
   /** Null for a grade that no active car park has an average for. */
   averages: ByGrade<AverageRange | null>;
   /** By car park id, the number of stations that qualify for its average. */

@@ -1,7 +1,7 @@
 import type { CarPark } from '../model/carPark';
-import { mapGrades, type ByGrade } from '../model/fuel';
+import { FUEL_GRADES, mapGrades, type ByGrade, type FuelGrade } from '../model/fuel';
 import type { AverageRange, PriceCoverage, StationPrice } from '../model/price';
-import { calculateAreaAverage, calculateMeanPrice, selectStations } from './areaAverage';
+import { calculateAreaAverage, calculateMeanPrice, MIN_STATION_COUNT, selectStations } from './areaAverage';
 
 function calculateRange(averages: number[]): AverageRange | null {
   if (averages.length === 0) return null;
@@ -9,7 +9,6 @@ function calculateRange(averages: number[]): AverageRange | null {
     lowestCentsPerLitre: Math.min(...averages),
     meanCentsPerLitre: calculateMeanPrice(averages),
     highestCentsPerLitre: Math.max(...averages),
-    pricedCarParkCount: averages.length,
   };
 }
 
@@ -24,7 +23,6 @@ export function calculateCoverage(
   }));
   const activeSelections = selections.filter(({ carPark }) => carPark.active);
   return {
-    activeCarParkCount: activeSelections.length,
     averages: mapGrades((grade) =>
       calculateRange(
         activeSelections.flatMap(
@@ -36,4 +34,8 @@ export function calculateCoverage(
       selections.map(({ carPark, stations }) => [carPark.id, mapGrades((grade) => stations[grade].length)]),
     ),
   };
+}
+
+export function listUnpricedGrades(stationCounts: ByGrade<number>): FuelGrade[] {
+  return FUEL_GRADES.filter((grade) => stationCounts[grade] < MIN_STATION_COUNT);
 }

@@ -9,6 +9,7 @@ import {
   type ServiceArea,
   type WindowOption,
 } from '@/domain/model/serviceArea';
+import { formatHourRange } from '@/domain/openingHours';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toLocalDate } from '@/domain/time';
 
 import { getCollection } from '../core/firestore';
@@ -25,13 +26,6 @@ export function getUtcOffsetMinutes(timezone: string, timestamp: number): number
   return tzOffset(timezone, new Date(timestamp));
 }
 
-/** "2–4 pm", or "10 am–12 pm". */
-function formatWindowLabel(startHour: number): string {
-  const endHour = (startHour + WINDOW_HOURS) % 24;
-  const [startPeriod, endPeriod] = [startHour, endHour].map((hour) => (hour < 12 ? ' am' : ' pm'));
-  return `${startHour % 12 || 12}${startPeriod === endPeriod ? '' : startPeriod}–${endHour % 12 || 12}${endPeriod}`;
-}
-
 /** The area's window that starts at `windowStart`, or null if none does. */
 function getWindowStartingAt(area: OpeningHours, windowStart: number): DeliveryWindow | null {
   const utcOffsetMinutes = getUtcOffsetMinutes(area.timezone, windowStart);
@@ -44,7 +38,13 @@ function getWindowStartingAt(area: OpeningHours, windowStart: number): DeliveryW
   if (getUtcOffsetMinutes(area.timezone, windowEnd - 1) !== utcOffsetMinutes) return null;
 
   const serviceDate = toLocalDate(windowStart, utcOffsetMinutes);
-  return { windowStart, windowEnd, windowLabel: formatWindowLabel(hour), serviceDate, utcOffsetMinutes };
+  return {
+    windowStart,
+    windowEnd,
+    windowLabel: formatHourRange(hour, hour + WINDOW_HOURS),
+    serviceDate,
+    utcOffsetMinutes,
+  };
 }
 
 /** Today's and tomorrow's windows, in the area's time zone, that start at least two hours after `now`. */

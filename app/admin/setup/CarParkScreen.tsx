@@ -1,0 +1,121 @@
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { Columns } from '@/components/ui/admin/Columns';
+import { ReasonField } from '@/components/ui/admin/ReasonField';
+import { FormSwitchRow } from '@/components/ui/forms';
+import { ListGroup, QueryView, Screen, Section, showToast, SkeletonList } from '@/components/ui/primitives';
+import { CarParkAccessFields, CarParkIdentityFields } from '@/components/ui/setup/CarParkFields';
+import { CoverageLedger } from '@/components/ui/setup/CoverageLedger';
+import { OPERATIONS } from '@/domain/api';
+import { getBoundary } from '@/domain/geo';
+import type { CarPark } from '@/domain/model/carPark';
+import type { ServiceArea } from '@/domain/model/serviceArea';
+import { useAdminDocument } from '@/hooks/useAdminRecords';
+import { useForm } from '@/hooks/useForm';
+import { useOperationMutation } from '@/hooks/useOperation';
+import { usePriceCoverage } from '@/hooks/usePriceSetup';
+
+import { useAdminNavigation, type AdminScreenProps } from '../routes';
+import { AreaScope } from './AreaScope';
+import { PositionFields } from './PositionFields';
+import { SetupFormScreen } from './SetupFormScreen';
+
+const TITLE = 'Car park';
+
+function StationCoverage({ carPark }: { carPark: CarPark }): ReactNode {
+  const { data, error, refetch } = usePriceCoverage(carPark.serviceAreaId);
+  return (
+    <QueryView
+      query={{ data: data?.stationCounts[carPark.id], error, refetch }}
+      skeleton={<SkeletonList rowCount={1} />}
+    >
+      {(stationCounts) => <CoverageLedger stationCounts={stationCounts} />}
+    </QueryView>
+  );
+}
+
+function CarParkForm({ carPark, area }: { carPark: CarPark | null; area: ServiceArea }): ReactElement {
+  const navigation = useAdminNavigation();
+  const saveCarPark = useOperationMutation('saveCarPark');
+  const [carParkId] = useState(() => carPark?.id ?? randomUUID());
+  const form = useForm({
+    schema: OPERATIONS.saveCarPark.input,
+    initialValues: {
+      carParkId,
+      name: carPark?.name ?? '',
+      address: carPark?.address ?? '',
+      type: carPark?.type ?? 'secure',
+      companyName: carPark?.companyName ?? '',
+      lat: String(carPark?.lat ?? ''),
+      lng: String(carPark?.lng ?? ''),
+      clearanceMetres: String(carPark?.clearanceMetres ?? ''),
+      accessNotes: carPark?.accessNotes ?? '',
+      driverNotes: carPark?.driverNotes ?? '',
+      active: carPark?.active ?? true,
+      reason: '',
+    },
+    onSubmit: async (input) => {
+      await saveCarPark.mutateAsync(input);
+      showToast('Car park saved');
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <SetupFormScreen
+      title={carPark ? 'Edit car park' : 'Add a car park'}
+      subtitle={area.city}
+      form={form}
+      submitLabel="Save car park"
+    >
+      <Columns>
+        <>
+          <CarParkIdentityFields isWorkplace={form.values.type === 'workplace'} />
+          <ListGroup>
+            <FormSwitchRow
+              name="active"
+              title="Open for orders"
+              subtitle="Closing it stops new orders only"
+            />
+          </ListGroup>
+          <Section title="Position">
+            <PositionFields
+              hint="Tap the map to put the pin on the entrance."
+              boundaries={[getBoundary(area)]}
+              fitTo={carPark ? [carPark] : undefined}
+            />
+          </Section>
+        </>
+        <>
+          {carPark && <StationCoverage carPark={carPark} />}
+          <Section title="Getting in">
+            <CarParkAccessFields />
+          </Section>
+          {carPark && <ReasonField label="Reason (optional)" />}
+        </>
+      </Columns>
+    </SetupFormScreen>
+  );
+}
+
+export function CarParkScreen({ route }: AdminScreenProps<'CarPark'>): ReactElement {
+  const { carParkId = null, serviceAreaId } = route.params ?? {};
+  const carParkQuery = useAdminDocument('carParks', carParkId);
+  const carPark = carParkQuery.data ?? null;
+  if (carParkId !== null && !carPark) {
+    return (
+      <Screen title={TITLE}>
+        <QueryView
+          query={carParkQuery}
+          empty={{ icon: 'location-outline', title: 'We couldn’t find that car park' }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <AreaScope title={TITLE} serviceAreaId={carPark?.serviceAreaId ?? serviceAreaId}>
+      {({ area }) => <CarParkForm key={carParkId} carPark={carPark} area={area} />}
+    </AreaScope>
+  );
+}
