@@ -1,13 +1,14 @@
 import { FormikProvider, type FormikContextType } from 'formik';
 import type { ComponentProps, ReactElement } from 'react';
 
-import { Banner, Button, Screen } from '../primitives';
+import { Banner, Button, Screen, type Action } from '../primitives';
 import { DiscardGuard } from './DiscardGuard';
 
 interface FormScreenProps<Values> extends Omit<ComponentProps<typeof Screen>, 'footer'> {
   /** The result of `useForm`. */
   form: FormikContextType<Values> & { submit: () => void; submitError: string | undefined };
   submitLabel: string;
+  secondaryAction?: Action;
   /** Allows leaving with unsaved input, without a confirmation. */
   isDiscardable?: boolean;
 }
@@ -16,6 +17,7 @@ interface FormScreenProps<Values> extends Omit<ComponentProps<typeof Screen>, 'f
 export function FormScreen<Values>({
   form,
   submitLabel,
+  secondaryAction,
   isDiscardable,
   ...screenProps
 }: FormScreenProps<Values>): ReactElement {
@@ -34,6 +36,7 @@ export function FormScreen<Values>({
               isLoading={form.isSubmitting}
               onPress={form.submit}
             />
+            {secondaryAction && <Button {...secondaryAction} variant="ghost" size="small" />}
           </>
         }
       />
