@@ -1,11 +1,10 @@
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 
-import { Banner, Button, TextField } from '@/components/ui/primitives';
+import { Button, ErrorBanner, TextField } from '@/components/ui/primitives';
 import { formatCount } from '@/domain/format';
 import { parseBoundary } from '@/domain/geoJson';
 import { useFilePicker } from '@/hooks/useFilePicker';
-import { getErrorMessage } from '@/lib/errors';
 
 import { AreaMap } from './AreaMap';
 import {
@@ -37,7 +36,7 @@ export function BoundaryFields({ boundary, parseError }: BoundaryResult): ReactE
         variant="outline"
         onPress={() => filePicker.mutate()}
       />
-      {filePicker.error && <Banner tone="error" message={getErrorMessage(filePicker.error)} />}
+      <ErrorBanner error={filePicker.error} />
       <TextField
         label="Or paste GeoJSON"
         hint={

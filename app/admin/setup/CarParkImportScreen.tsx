@@ -5,6 +5,7 @@ import {
   Banner,
   Button,
   EmptyState,
+  ErrorBanner,
   ListScreen,
   ProgressBar,
   Row,
@@ -104,7 +105,7 @@ function CarParkImport({ areas }: { areas: ServiceArea[] }): ReactElement {
   return (
     <Screen
       title={TITLE}
-      banner={filePicker.error && <Banner tone="error" message={getErrorMessage(filePicker.error)} />}
+      banner={filePicker.error && <ErrorBanner error={filePicker.error} />}
       footer={
         <Button
           label="Choose a CSV file"

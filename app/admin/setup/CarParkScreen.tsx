@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { Columns } from '@/components/ui/admin/Columns';
 import { ReasonField } from '@/components/ui/admin/ReasonField';
-import { FormSwitchRow } from '@/components/ui/forms';
+import { FormScreen, FormSwitchRow } from '@/components/ui/forms';
 import { ListGroup, QueryView, Screen, Section, showToast, SkeletonList } from '@/components/ui/primitives';
 import { CarParkAccessFields, CarParkIdentityFields } from '@/components/ui/setup/CarParkFields';
 import { CoverageLedger } from '@/components/ui/setup/CoverageLedger';
@@ -19,7 +19,6 @@ import { usePriceCoverage } from '@/hooks/usePriceSetup';
 import { useAdminNavigation, type AdminScreenProps } from '../routes';
 import { AreaScope } from './AreaScope';
 import { PositionFields } from './PositionFields';
-import { SetupFormScreen } from './SetupFormScreen';
 
 const TITLE = 'Car park';
 
@@ -63,7 +62,8 @@ function CarParkForm({ carPark, area }: { carPark: CarPark | null; area: Service
   });
 
   return (
-    <SetupFormScreen
+    <FormScreen
+      isWide
       title={carPark ? 'Edit car park' : 'Add a car park'}
       subtitle={area.city}
       form={form}
@@ -95,7 +95,7 @@ function CarParkForm({ carPark, area }: { carPark: CarPark | null; area: Service
           {carPark && <ReasonField label="Reason (optional)" />}
         </>
       </Columns>
-    </SetupFormScreen>
+    </FormScreen>
   );
 }
 

@@ -85,15 +85,13 @@ function CarParkList({ area, areas }: AreaSelection): ReactElement {
       isPane={isWideLayout}
       accessibilityLabel="Map of car parks"
       boundaries={[getBoundary(area)]}
-      markers={matches
-        .slice(0, MAX_MARKER_COUNT)
-        .map((carPark) => ({
-          id: carPark.id,
-          lat: carPark.lat,
-          lng: carPark.lng,
-          title: carPark.name,
-          tone: getCarParkStatus(carPark, coverage).tone,
-        }))}
+      markers={matches.slice(0, MAX_MARKER_COUNT).map((carPark) => ({
+        id: carPark.id,
+        lat: carPark.lat,
+        lng: carPark.lng,
+        title: carPark.name,
+        tone: getCarParkStatus(carPark, coverage).tone,
+      }))}
       fitTo={matches.length > 0 ? matches : undefined}
       onMarkerPress={openCarPark}
     />

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Banner, Button, QueryView, Screen, showToast } from '@/components/ui/primitives';
+import { Button, ErrorBanner, QueryView, Screen, showToast } from '@/components/ui/primitives';
 import { FeedStatusPanel } from '@/components/ui/setup/FeedStatusPanel';
 import { formatCount } from '@/domain/format';
 import type { FeedStatus } from '@/domain/model/price';
 import { useNow } from '@/hooks/useNow';
 import { useFeedStatus, usePollFeed } from '@/hooks/usePriceSetup';
-import { getErrorMessage } from '@/lib/errors';
 
 function showPollResult({ error, acceptedCount }: FeedStatus): void {
   if (error === null) showToast(`${formatCount(acceptedCount, 'price')} read`);
@@ -20,7 +19,7 @@ export function FeedHealthScreen(): ReactElement {
   return (
     <Screen
       title="Price feed"
-      banner={poll.error && <Banner tone="error" message={getErrorMessage(poll.error)} />}
+      banner={poll.error && <ErrorBanner error={poll.error} />}
       footer={
         <Button
           label="Poll now"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Columns } from '@/components/ui/admin/Columns';
 import { ReasonField } from '@/components/ui/admin/ReasonField';
+import { FormScreen } from '@/components/ui/forms';
 import { Banner, showToast } from '@/components/ui/primitives';
 import { ListPriceCard } from '@/components/ui/setup/ListPriceCard';
 import { OPERATIONS } from '@/domain/api';
@@ -12,7 +13,6 @@ import { usePriceCoverage } from '@/hooks/usePriceSetup';
 
 import { useAdminNavigation, type AdminScreenProps } from '../routes';
 import { AreaChips, AreaScope, type AreaSelection } from './AreaScope';
-import { SetupFormScreen } from './SetupFormScreen';
 
 const TITLE = 'List prices';
 
@@ -35,7 +35,7 @@ function ListPricesForm({ area, areas }: AreaSelection): ReactElement {
   });
 
   return (
-    <SetupFormScreen title={TITLE} subtitle={area.city} form={form} submitLabel="Save prices">
+    <FormScreen isWide title={TITLE} subtitle={area.city} form={form} submitLabel="Save prices">
       <AreaChips area={area} areas={areas} isDisabled={form.dirty} />
       {coverageQuery.isError && (
         <Banner
@@ -50,7 +50,7 @@ function ListPricesForm({ area, areas }: AreaSelection): ReactElement {
         ))}
       </Columns>
       <ReasonField label="Reason (optional)" />
-    </SetupFormScreen>
+    </FormScreen>
   );
 }
 

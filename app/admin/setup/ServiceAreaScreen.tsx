@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Columns } from '@/components/ui/admin/Columns';
 import { ReasonField } from '@/components/ui/admin/ReasonField';
-import { FormSwitchRow, FormTextField } from '@/components/ui/forms';
+import { FormScreen, FormSwitchRow, FormTextField } from '@/components/ui/forms';
 import { ListGroup, ListRow, QueryView, Screen, Section, showToast } from '@/components/ui/primitives';
 import { DispatchFields } from '@/components/ui/setup/DispatchFields';
 import { OpeningHoursFields } from '@/components/ui/setup/OpeningHoursFields';
@@ -10,13 +10,12 @@ import { OPERATIONS } from '@/domain/api';
 import type { ServiceArea } from '@/domain/model/serviceArea';
 import { useAdminDocument } from '@/hooks/useAdminRecords';
 import { useForm } from '@/hooks/useForm';
-import { useSaveServiceArea } from '@/hooks/useServiceAreas';
+import { useSaveServiceArea } from '@/hooks/usePriceSetup';
 
 import { useAdminNavigation, type AdminScreenProps } from '../routes';
 import { BoundaryFields } from './BoundaryFields';
 import { PositionFields } from './PositionFields';
 import { buildInitialValues, tryParseBoundary } from './serviceAreaValues';
-import { SetupFormScreen } from './SetupFormScreen';
 import { WaitlistOfferSheet } from './WaitlistOfferSheet';
 
 function ServiceAreaForm({ area }: { area: ServiceArea | null }): ReactElement {
@@ -45,11 +44,12 @@ function ServiceAreaForm({ area }: { area: ServiceArea | null }): ReactElement {
   }
 
   return (
-    <SetupFormScreen
+    <FormScreen
+      isWide
       title={area?.city ?? 'Add a city'}
       form={form}
       submitLabel="Save city"
-      isSaved={waitlistOffer === 'afterSave'}
+      isDiscardable={waitlistOffer === 'afterSave'}
     >
       <Columns>
         <>
@@ -97,7 +97,7 @@ function ServiceAreaForm({ area }: { area: ServiceArea | null }): ReactElement {
         city={area?.city ?? form.values.city.trim()}
         onClose={closeWaitlistOffer}
       />
-    </SetupFormScreen>
+    </FormScreen>
   );
 }
 
