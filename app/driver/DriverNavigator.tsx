@@ -23,7 +23,7 @@ const Tab = createBottomTabNavigator<DriverTabParamList>();
 
 function DriverProfileScreen(): ReactElement {
   const { entries } = useOutboxContents();
-  return <ProfileScreen signOutWarning={getSignOutWarning(entries) ?? undefined} />;
+  return <ProfileScreen signOutWarning={getSignOutWarning(entries)} />;
 }
 
 function DriverTabs(): ReactElement {

@@ -10,7 +10,8 @@ const MAX_WITHDRAWN_JOB_COUNT = 60;
 
 export interface JobNotice {
   jobId: string;
-  type: 'new' | 'changed' | 'cancelled' | 'withdrawn';
+  /** `removed` covers both a cancellation and a reassignment. */
+  type: 'new' | 'changed' | 'removed';
   message: string;
 }
 
@@ -38,10 +39,9 @@ function describeChange(previous: Job | undefined, job: DriverJob): Omit<JobNoti
     const message = `New job: ${plate} at ${job.carPark.name}, ${job.windowLabel}.`;
     return isOpenJob(job) ? { type: 'new', message } : null;
   }
-  if (job.isWithdrawn)
-    return { type: 'withdrawn', message: `${plate} was taken off your list. Don’t fill it.` };
-  if (job.status === 'cancelled')
-    return { type: 'cancelled', message: `${plate} was cancelled. Don’t fill it.` };
+  if (job.status === 'cancelled') {
+    return { type: 'removed', message: `${plate} was taken off your list. Don’t fill it.` };
+  }
   if (!isOpenJob(job)) return null;
   if (formatSpot(job) !== formatSpot(previous)) {
     return { type: 'changed', message: `${plate} has moved to ${formatSpot(job) || 'another bay'}.` };
@@ -78,7 +78,7 @@ export function filterCurrentNotices(notices: JobNotice[], jobs: DriverJob[]): J
   return notices.filter(({ jobId, type }) => {
     const job = jobs.find(({ id }) => id === jobId);
     if (!job) return false;
-    return type === 'new' || type === 'changed' ? isOpenJob(job) : job.status === 'cancelled';
+    return type === 'removed' ? job.status === 'cancelled' : isOpenJob(job);
   });
 }
 

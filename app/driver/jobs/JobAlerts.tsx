@@ -13,7 +13,7 @@ export function JobAlerts(): ReactElement {
   const navigation = useDriverNavigation();
   const unconfirmedFills = useUnconfirmedFills();
   const { notices, dismissNotices } = useJobNotices();
-  const hasRemovedJob = notices.some(({ type }) => type === 'cancelled' || type === 'withdrawn');
+  const hasRemovedJob = notices.some(({ type }) => type === 'removed');
   const noticeLines = [...summariseNotices(notices), ...(hasRemovedJob ? [REMOVED_JOB_HINT] : [])];
 
   return (
