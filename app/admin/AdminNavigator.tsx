@@ -20,6 +20,13 @@ import { OrderScreen } from './orders/OrderScreen';
 import { ReportsScreen } from './reports/ReportsScreen';
 import { adminLinks, type AdminStackParamList, type AdminTabParamList } from './routes';
 import { SearchScreen } from './search/SearchScreen';
+import { CarParkScreen } from './setup/CarParkScreen';
+import { CarParkImportScreen } from './setup/CarParkImportScreen';
+import { CarParksScreen } from './setup/CarParksScreen';
+import { FeedHealthScreen } from './setup/FeedHealthScreen';
+import { ListPricesScreen } from './setup/ListPricesScreen';
+import { ServiceAreaScreen } from './setup/ServiceAreaScreen';
+import { ServiceAreasScreen } from './setup/ServiceAreasScreen';
 
 const Stack = createNativeStackNavigator<AdminStackParamList>();
 const Tab = createBottomTabNavigator<AdminTabParamList>();
@@ -57,6 +64,13 @@ export function AdminNavigator(): ReactElement {
         <Stack.Screen name="Staff" component={StaffScreen} />
         <Stack.Screen name="BusinessSettings" component={BusinessSettingsScreen} />
         <Stack.Screen name="AuditLog" component={AuditLogScreen} />
+        <Stack.Screen name="ServiceAreas" component={ServiceAreasScreen} />
+        <Stack.Screen name="ServiceArea" component={ServiceAreaScreen} />
+        <Stack.Screen name="ListPrices" component={ListPricesScreen} />
+        <Stack.Screen name="CarParks" component={CarParksScreen} />
+        <Stack.Screen name="CarPark" component={CarParkScreen} />
+        <Stack.Screen name="CarParkImport" component={CarParkImportScreen} />
+        <Stack.Screen name="FeedHealth" component={FeedHealthScreen} />
         {accountScreens}
       </Stack.Navigator>
     </LinkedNavigationContainer>

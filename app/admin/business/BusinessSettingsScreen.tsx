@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ReasonField } from '@/components/ui/admin/ReasonField';
-import { DiscardGuard, FormScreen, FormTextField } from '@/components/ui/forms';
+import { FormScreen, FormTextField } from '@/components/ui/forms';
 import { QueryView, Screen, Section, showToast } from '@/components/ui/primitives';
 import { OPERATIONS } from '@/domain/api';
 import { DEFAULT_BUSINESS_SETTINGS, type BusinessSettings } from '@/domain/model/admin';
@@ -65,7 +65,6 @@ function BusinessSettingsForm({ settings }: { settings: BusinessSettings | null 
         />
       </Section>
       <ReasonField />
-      <DiscardGuard isDirty={form.dirty && !form.isSubmitting} />
     </FormScreen>
   );
 }
