@@ -16,11 +16,8 @@ async function hasMatch<Data>(query: Query<Data>): Promise<boolean> {
 async function getAreaReadiness(db: Firestore, area: ServiceArea): Promise<AreaReadiness> {
   const [hasCarParks, hasDriver] = await Promise.all([
     hasMatch(getCollection(db, 'carParks').where('serviceAreaId', '==', area.id).where('active', '==', true)),
-    hasMatch(
-      getCollection(db, 'users')
-        .where('role', '==', 'driver')
-        .where('serviceAreaIds', 'array-contains', area.id),
-    ),
+    // Only drivers have `serviceAreaIds`.
+    hasMatch(getCollection(db, 'users').where('serviceAreaIds', 'array-contains', area.id)),
   ]);
   return {
     serviceAreaId: area.id,
