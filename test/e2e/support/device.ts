@@ -22,7 +22,7 @@ export async function createDevice(browser: Browser, { user, ...contextOptions }
   const errors: string[] = [];
   context.on('weberror', (webError) => errors.push(webError.error().stack ?? webError.error().message));
   context.on('console', (message) => {
-    if (message.type() === 'error' && !isBackendRequestLog(message)) {
+    if (message.type() === 'error' && !isConnectionLog(message)) {
       errors.push(`${message.text()} (${message.location().url})`);
     }
   });
@@ -62,8 +62,11 @@ export async function goOnline(page: Page) {
 }
 
 /** Chromium and Firestore log each refused or unreachable request, even when the app handles it. */
-function isBackendRequestLog(message: ConsoleMessage) {
-  return message.text().startsWith('Failed to load resource')
-    ? isBackendUrl(message.location().url)
-    : message.text().includes('Could not reach Cloud Firestore backend');
+function isConnectionLog(message: ConsoleMessage) {
+  const text = message.text();
+  if (!text.startsWith('Failed to load resource'))
+    return text.includes('Could not reach Cloud Firestore backend');
+  const { url } = message.location();
+  const isFirestoreConnectivityProbe = url.includes('/images/cleardot.gif');
+  return isBackendUrl(url) || isFirestoreConnectivityProbe || text.includes('ERR_INTERNET_DISCONNECTED');
 }
