@@ -1,11 +1,18 @@
 import * as yup from 'yup';
 
+import type { DriverRoute } from '../model/dispatch';
 import { mapGrades, type ByGrade } from '../model/fuel';
-import { idField, numberField, optionalPositionField, timestampField } from '../schemas/fields';
+import type { DeliveryWindow } from '../model/serviceArea';
+import { booleanField, idField, numberField, optionalPositionField, timestampField } from '../schemas/fields';
 import { declareResult, NO_INPUT, NO_RESULT, type OperationTable } from './operation';
 
+export const MAX_STOCK_LITRES = 10_000;
+const MAX_ROUTE_COUNT = 500;
+const MAX_ROUTE_ORDER_COUNT = 1000;
+
+const orderIdsField = yup.array(idField).max(MAX_ROUTE_ORDER_COUNT).required();
 const stockField = yup
-  .object(mapGrades(() => numberField(0, 10_000, 'Enter litres from 0 to 10000.')))
+  .object(mapGrades(() => numberField(0, MAX_STOCK_LITRES, `Enter litres from 0 to ${MAX_STOCK_LITRES}.`)))
   .exact()
   .required();
 
@@ -14,6 +21,16 @@ export interface ShiftSuggestion {
   city: string;
   litres: ByGrade<number>;
   endOptions: { endsAt: number; label: string }[];
+}
+
+export interface PlanPreview {
+  plannedAt: number;
+  routes: DriverRoute[];
+  /** How many of the routes' tentative orders are due for assignment. */
+  dueCount: number;
+  travelMinutes: number;
+  /** One entry per distinct reason. */
+  unplanned: { reason: string; orderCount: number }[];
 }
 
 export const dispatchOperations = {
@@ -26,12 +43,40 @@ export const dispatchOperations = {
   },
   reloadTruck: { access: 'driver', input: yup.object({ litres: stockField }), result: NO_RESULT },
   endShift: { access: 'driver', input: NO_INPUT, result: NO_RESULT },
+  /** Also recomputes the driver's route and their customers' estimates. */
   sendHeartbeat: {
     access: 'driver',
     input: yup.object({
       position: optionalPositionField,
-      acknowledgedOrderIds: yup.array(idField).max(200).required(),
+      acknowledgedOrderIds: orderIdsField,
     }),
     result: NO_RESULT,
+  },
+  /** The windows in which the area has open orders, earliest first. */
+  getDispatchWindows: {
+    access: 'admin',
+    input: yup.object({ serviceAreaId: idField }),
+    result: declareResult<DeliveryWindow[]>(),
+  },
+  /** Plans the rest of the area's day and stores nothing. */
+  previewPlan: {
+    access: 'admin',
+    input: yup.object({ serviceAreaId: idField }),
+    result: declareResult<PlanPreview>(),
+  },
+  /** Skips the orders and drivers that became ineligible after the preview. */
+  applyPlan: {
+    access: 'admin',
+    input: yup.object({
+      serviceAreaId: idField,
+      plannedAt: timestampField,
+      routes: yup
+        .array(yup.object({ driverId: idField, orderIds: orderIdsField }).exact().required())
+        .max(MAX_ROUTE_COUNT)
+        .required(),
+      /** Also assigns the orders that are not due yet. */
+      assignsAll: booleanField,
+    }),
+    result: declareResult<{ assignedCount: number }>(),
   },
 } satisfies OperationTable;

@@ -5,6 +5,7 @@ import { carHandlers } from './cars/handlers';
 import { companyHandlers } from './companies/handlers';
 import type { Handlers } from './core/handler';
 import { creditHandlers } from './credits/handlers';
+import { dispatchHandlers } from './dispatch/handlers';
 import { jobHandlers } from './jobs/handlers';
 import { orderAdminHandlers } from './orderAdmin/handlers';
 import { orderHandlers } from './orders/handlers';
@@ -21,6 +22,7 @@ export const HANDLERS: Handlers = {
   ...carParkHandlers,
   ...companyHandlers,
   ...creditHandlers,
+  ...dispatchHandlers,
   ...jobHandlers,
   ...orderAdminHandlers,
   ...orderHandlers,

@@ -4,6 +4,7 @@ import { finishAccountDeletions } from './accounts/deletion';
 import { describeError } from './core/logger';
 import type { Services } from './core/services';
 import { reclaimRefundedPurchases } from './credits/storeRefunds';
+import { planAllAreas } from './dispatch/planAllAreas';
 import { sendQueuedMail } from './mail/mailQueue';
 import { flagMissingPhotos, handleEndedWindows } from './orders/deadlines';
 import { settlePendingAttempts } from './payments/settle';
@@ -31,6 +32,7 @@ export const SCHEDULES = {
       finishAccountDeletions,
     ],
   },
+  dispatch: { cron: '*/5 * * * *', intervalMs: 5 * MINUTE_MS, tasks: [planAllAreas] },
   feed: { cron: '*/30 * * * *', intervalMs: 30 * MINUTE_MS, tasks: [pollFeed] },
   storeRefunds: { cron: '0 3 * * *', intervalMs: DAY_MS, tasks: [reclaimRefundedPurchases] },
 } satisfies Record<string, Schedule>;

@@ -3,8 +3,8 @@ import type { Budget } from './problem';
 /** Returns the fraction of the budget used after `iterationCount` iterations. */
 export type ProgressMeter = (iterationCount: number) => number;
 
-export function startBudget({ iterations = Infinity, milliseconds = Infinity }: Budget): ProgressMeter {
+export function startBudget(budget: Budget): ProgressMeter {
+  if ('iterations' in budget) return (iterationCount) => iterationCount / budget.iterations;
   const startTime = performance.now();
-  return (iterationCount) =>
-    Math.max(iterationCount / iterations, (performance.now() - startTime) / milliseconds);
+  return () => (performance.now() - startTime) / budget.milliseconds;
 }

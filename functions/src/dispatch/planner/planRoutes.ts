@@ -1,6 +1,6 @@
 import { startBudget, type ProgressMeter } from './budget';
 import { insertStop } from './insertion';
-import type { Budget, Plan, Problem, UnplannedCause } from './problem';
+import type { Budget, Plan, Problem, UnplannedReason } from './problem';
 import { createRandom, type Random } from './random';
 import { Route, type Stop } from './route';
 import { improveSolution } from './search';
@@ -28,7 +28,7 @@ export function planRoutes(problem: Problem, budget: Budget, seed: number): Plan
     routes: solution.routes.map((route) => route.stops.map((stop) => stop.jobIndex)),
     unplanned: solution
       .getUnplannedStops()
-      .map((stop) => ({ jobIndex: stop.jobIndex, ...getUnplannedCause(solution, stop) })),
+      .map((stop) => ({ jobIndex: stop.jobIndex, reason: getUnplannedReason(solution, stop) })),
     totalMinutes: solution.getTotalMinutes(),
   };
 }
@@ -80,9 +80,8 @@ function getSearchableStops(solution: Solution, problem: Problem): Stop[] {
   );
 }
 
-function getUnplannedCause(solution: Solution, stop: Stop): UnplannedCause {
+function getUnplannedReason(solution: Solution, stop: Stop): UnplannedReason {
   const routesOnShift = solution.routes.filter((route) => route.shiftEnd > stop.windowStart);
-  if (routesOnShift.length === 0) return { reason: 'noDriver' };
-  const shortage = stop.demands.find((demand) => !routesOnShift.some((route) => route.canSupply(demand)));
-  return shortage ? { reason: 'noStock', gradeIndex: shortage.gradeIndex } : { reason: 'noTime' };
+  if (routesOnShift.length === 0) return 'noDriver';
+  return routesOnShift.some((route) => route.hasStockFor(stop)) ? 'noTime' : 'noStock';
 }

@@ -41,17 +41,15 @@ export interface Problem {
   jobs: readonly Job[];
 }
 
-/** The search stops at the first limit reached. With `iterations` alone, a seed fixes the result. */
-export type Budget =
-  { iterations: number; milliseconds?: number } | { iterations?: number; milliseconds: number };
+/** With `iterations`, the seed alone determines the result. */
+export type Budget = { iterations: number } | { milliseconds: number };
 
-export type UnplannedCause =
-  { reason: 'noDriver' } | { reason: 'noStock'; gradeIndex: number } | { reason: 'noTime' };
+export type UnplannedReason = 'noDriver' | 'noStock' | 'noTime';
 
 export interface Plan {
   /** Job indexes in visiting order, one list per truck. */
   routes: number[][];
-  unplanned: (UnplannedCause & { jobIndex: number })[];
+  unplanned: { jobIndex: number; reason: UnplannedReason }[];
   /** Travel and setup minutes over all routes. */
   totalMinutes: number;
 }

@@ -58,13 +58,9 @@ export class Route {
     return Math.max(arrivalTime, stop.windowStart) <= this.getDeadline(stop);
   }
 
-  canSupply({ gradeIndex, litres }: Demand): boolean {
-    return litres <= (this.spareLitres[gradeIndex] ?? 0) + EPSILON;
-  }
-
   hasStockFor(stop: Stop): boolean {
-    for (const demand of stop.demands) {
-      if (!this.canSupply(demand)) return false;
+    for (const { gradeIndex, litres } of stop.demands) {
+      if (litres > (this.spareLitres[gradeIndex] ?? 0) + EPSILON) return false;
     }
     return true;
   }
