@@ -1,11 +1,11 @@
 import groupBy from 'lodash/groupBy';
 import uniqBy from 'lodash/uniqBy';
 
-import { getStopKey } from '../jobs/stops';
 import type { CarParkSummary } from '../model/carPark';
 import type { Order } from '../model/order';
 import type { DeliveryWindow } from '../model/serviceArea';
 import { formatRelativeDate, formatWindow, toLocalDate } from '../time';
+import { getStopKey } from './stopOrder';
 
 /** The orders of one window in one car park. */
 export interface OrderGroup {

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import pick from 'lodash/pick';
 
-import { getStopKey, sortBySpot } from '@/domain/jobs/stops';
+import { getStopKey, sortBySpot } from '@/domain/dispatch/stopOrder';
 import type { DriverRoute, RouteVisit } from '@/domain/model/dispatch';
 import type { Order } from '@/domain/model/order';
 import { MINUTE_MS } from '@/domain/time';
