@@ -131,9 +131,32 @@ service cloud.firestore {
       allow read: if isAdmin();
     }
 
-    match /{collection}/{id} {
-      allow read: if collection in ['attention', 'auditLog', 'carParks', 'dailyTotals', 'feedStatus', 'serviceAreas']
-        && isAdmin();
+    match /attention/{id} {
+      allow read: if isAdmin();
+    }
+
+    match /auditLog/{id} {
+      allow read: if isAdmin();
+    }
+
+    match /carParks/{id} {
+      allow read: if isAdmin();
+    }
+
+    match /dailyTotals/{id} {
+      allow read: if isAdmin();
+    }
+
+    match /feedStatus/{id} {
+      allow read: if isAdmin();
+    }
+
+    match /routes/{id} {
+      allow read: if isAdmin();
+    }
+
+    match /serviceAreas/{id} {
+      allow read: if isAdmin();
     }
   }
 }

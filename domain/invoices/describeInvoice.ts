@@ -22,10 +22,6 @@ export interface InvoiceDescription {
   priceProof: { title: string; summary: string; stations: InvoiceRow[] } | null;
 }
 
-function formatAbn(abn: string): string {
-  return abn.replace(/^(\d{2})(\d{3})(\d{3})(\d{3})$/, '$1 $2 $3 $4');
-}
-
 function listFacts(invoice: Invoice): InvoiceRow[] {
   return [
     { label: 'Invoice number', value: invoice.number },
@@ -91,7 +87,7 @@ export function describeInvoice(invoice: Invoice): InvoiceDescription {
   const { sellerName, sellerAbn, delivery } = invoice;
   return {
     title: invoice.replacesNumber ? 'Tax invoice (adjusted)' : 'Tax invoice',
-    sellerLines: sellerAbn ? [sellerName, `ABN ${formatAbn(sellerAbn)}`] : [sellerName],
+    sellerLines: sellerAbn ? [sellerName, `ABN ${sellerAbn}`] : [sellerName],
     facts: listFacts(invoice),
     items: listItems(invoice),
     total: { label: 'Total', value: formatCents(invoice.totalCents) },

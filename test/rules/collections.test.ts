@@ -53,6 +53,7 @@ const ACCESS_TABLE: Record<string, Access> = {
   photos: { get: ['owner', 'driver', 'admin'], listAll: [], listOwn: [] },
   quotes: OWNER_ONLY,
   rateLimits: SERVER_ONLY,
+  routes: ADMIN_ONLY,
   serviceAreas: ADMIN_ONLY,
   'serviceAreas/id/grades/id/priceSnapshots': SERVER_ONLY,
   'serviceAreas/id/listPriceHistory': SERVER_ONLY,

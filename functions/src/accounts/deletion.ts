@@ -1,9 +1,20 @@
-import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentReference,
+  Firestore,
+  Transaction,
+} from 'firebase-admin/firestore';
 
 import { Refusal } from '@/domain/refusal';
 import { DAY_MS } from '@/domain/time';
 
-import { addTimeToLive, getPrivateCollection, getReference, readQuery } from '../core/firestore';
+import {
+  addTimeToLive,
+  getCollection,
+  getPrivateCollection,
+  getReference,
+  readQuery,
+} from '../core/firestore';
 import { describeError } from '../core/logger';
 import type { Services } from '../core/services';
 import { deleteAuthAccount } from './authAccounts';
@@ -48,12 +59,30 @@ async function finishDeletion(services: Services, { userId, cardIds }: AccountDe
   }
 }
 
+/** Unlike an obligation, a driver's open conflict does not stop their demotion. */
+async function assertNoOpenConflict(
+  db: Firestore,
+  transaction: Transaction,
+  driverId: string,
+): Promise<void> {
+  const query = getCollection(db, 'conflicts')
+    .where('driverId', '==', driverId)
+    .where('status', '==', 'open');
+  if ((await readQuery(query.limit(1), transaction)).length > 0) {
+    throw new Refusal(
+      'invalidState',
+      'One of your fills is waiting for an admin’s decision. Try again after that.',
+    );
+  }
+}
+
 export async function deleteAccount(services: Services, userId: string): Promise<void> {
   const { db } = services;
   const startedDeletion = await db.runTransaction(async (transaction) => {
     const user = await lockProfile(db, transaction, userId);
     const obligation = await findObligation(db, user, transaction);
     if (obligation) throw new Refusal('invalidState', OBLIGATION_MESSAGES[obligation]);
+    await assertNoOpenConflict(db, transaction, userId);
 
     const deletion: AccountDeletion = { userId, cardIds: user.cards.map(({ id }) => id), isFinished: false };
     transaction.delete(getReference(db, 'users', userId));

@@ -1,16 +1,16 @@
 import {
-  FieldPath,
   type DocumentData,
   type Firestore,
   type Query,
   type QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
 import chunk from 'lodash/chunk';
+import compact from 'lodash/compact';
 
 import type { CollectionName } from '@/domain/model/collections';
 
 import { mapInBatches } from '../core/concurrency';
-import { getCollection, getReference } from '../core/firestore';
+import { getCollection, getReference, readDocuments } from '../core/firestore';
 import { queryUserMail } from '../mail/mailQueue';
 
 const PAGE_SIZE = 300;
@@ -67,6 +67,17 @@ function queryOwned(db: Firestore, name: CollectionName, userId: string): Query 
   return db.collection(name).where('userId', '==', userId);
 }
 
+/** A job has its order's id and no `userId`. */
+async function eraseJobs(db: Firestore, orderIds: string[]): Promise<void> {
+  const jobs = await readDocuments(
+    db,
+    orderIds.map((id) => getReference(db, 'jobs', id)),
+  );
+  const batch = db.batch();
+  for (const { id } of compact(jobs)) batch.update(getReference(db, 'jobs', id), ERASED_FREE_TEXT);
+  await batch.commit();
+}
+
 async function eraseOrders(db: Firestore, userId: string): Promise<void> {
   const ordersQuery = queryOwned(db, 'orders', userId);
   await updateMatches(ordersQuery, {
@@ -77,17 +88,11 @@ async function eraseOrders(db: Firestore, userId: string): Promise<void> {
     problem: null,
   });
   for await (const orders of readPages(ordersQuery)) {
-    const orderIdGroups = chunk(
-      orders.map(({ id }) => id),
-      MAX_IN_FILTER_VALUES,
+    const orderIds = orders.map(({ id }) => id);
+    await eraseJobs(db, orderIds);
+    await mapInBatches(chunk(orderIds, MAX_IN_FILTER_VALUES), (ids) =>
+      updateMatches(getCollection(db, 'auditLog').where('orderId', 'in', ids), { reason: '' }),
     );
-    await mapInBatches(orderIdGroups, async (orderIds) => {
-      await updateMatches(
-        getCollection(db, 'jobs').where(FieldPath.documentId(), 'in', orderIds),
-        ERASED_FREE_TEXT,
-      );
-      await updateMatches(getCollection(db, 'auditLog').where('orderId', 'in', orderIds), { reason: '' });
-    });
   }
   await updateMatches(queryOwned(db, 'invoices', userId), { customerName: '', plate: '' });
 }
@@ -105,15 +110,16 @@ async function eraseAdminRecords(db: Firestore, userId: string): Promise<void> {
   await updateMatches(getCollection(db, 'auditLog').where('subjectUserId', '==', userId), { reason: '' });
 }
 
-/** Runs for every role, since a customer may once have been staff. */
-async function eraseStaffRecords(db: Firestore, userId: string): Promise<void> {
+/**
+ * Runs for every role, since a customer may once have been a driver. The audit log keeps staff names,
+ * so that nobody can hide their actions by deleting their account.
+ */
+async function eraseDriverRecords(db: Firestore, userId: string): Promise<void> {
   await getReference(db, 'driverStatuses', userId).delete();
+  await getReference(db, 'routes', userId).delete();
   await updateMatches(getCollection(db, 'orders').where('driverId', '==', userId), { driverFirstName: null });
   await updateMatches(getCollection(db, 'conflicts').where('driverId', '==', userId), {
     driverName: 'Former driver',
-  });
-  await updateMatches(getCollection(db, 'auditLog').where('actorId', '==', userId), {
-    actorName: 'Former staff member',
   });
 }
 
@@ -124,5 +130,5 @@ export async function erasePersonalData(db: Firestore, userId: string): Promise<
   await eraseOrders(db, userId);
   await eraseCompanies(db, userId);
   await eraseAdminRecords(db, userId);
-  await eraseStaffRecords(db, userId);
+  await eraseDriverRecords(db, userId);
 }

@@ -100,7 +100,7 @@ export async function setUserRole(
       const user = await checkRoleChange(db, stored, role, transaction);
       transaction.update(userReference, { role, serviceAreaIds });
       if (role !== 'driver') {
-        transaction.delete(statusReference);
+        transaction.delete(statusReference).delete(getReference(db, 'routes', userId));
       } else if (driverStatus?.shift && !serviceAreaIds.includes(driverStatus.shift.serviceAreaId)) {
         transaction.update(statusReference, { shift: null });
       }

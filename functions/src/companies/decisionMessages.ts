@@ -1,4 +1,5 @@
 import type { Company } from '@/domain/model/carPark';
+import { formatStaffInvitation } from '@/domain/staffInvitation';
 
 import { renderMail, type MailContent } from '../mail/mailTemplate';
 import type { PushMessage } from '../providers/pushSender';
@@ -21,10 +22,7 @@ function renderApprovalMail({ name, carParkAddress }: Company): MailContent {
       `We now deliver to ${name} at ${carParkAddress}.`,
       'Here’s an invitation to share with your staff:',
     ],
-    callout: {
-      text: `Brimful now fills cars with premium fuel in our car park while we work, never above the local average price. Get the Brimful app, add your car and choose “${name}” as your car park.`,
-      isCode: false,
-    },
+    callout: { text: formatStaffInvitation(name), isCode: false },
   });
 }
 

@@ -37,8 +37,8 @@ async function reclaimPurchase(services: Services, transactionId: string): Promi
         subjectId: purchase.id,
         orderId: null,
         userId: user.id,
-        title: `The store refunded a ${formatCents(purchase.priceCents)} bundle`,
-        detail: `${user.name || user.email} had already spent ${spentCredits} of its ${formatCount(purchase.creditsAdded, 'credit')}.`,
+        title: user.name || user.email,
+        detail: `The store refunded a ${formatCents(purchase.priceCents)} bundle after ${spentCredits} of its ${formatCount(purchase.creditsAdded, 'credit')} had been spent.`,
       });
     }
   });
