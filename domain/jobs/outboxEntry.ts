@@ -1,3 +1,6 @@
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+
 import type { Job } from '../model/job';
 import type { FailureType } from '../model/order';
 
@@ -49,6 +52,13 @@ export interface OutboxEntry {
   message: string | null;
 }
 
+/** The refusals and unread conflicts of one job. */
+export interface OutboxProblem {
+  /** The entry whose reason is shown: the completion if there is one, else the earliest. */
+  mainEntry: OutboxEntry;
+  entries: OutboxEntry[];
+}
+
 export function isPending(entry: OutboxEntry): boolean {
   return entry.state === 'pending';
 }
@@ -57,6 +67,16 @@ export function isPhotoUpload(entry: OutboxEntry): boolean {
   return entry.action.type === 'photo';
 }
 
-export function needsAttention(entry: OutboxEntry): boolean {
+function needsAttention(entry: OutboxEntry): boolean {
   return entry.state === 'refused' || entry.state === 'conflict';
+}
+
+/** Problems with a completion come first, because they involve money. */
+export function listOutboxProblems(entries: OutboxEntry[]): OutboxProblem[] {
+  const problemEntries = entries.filter(needsAttention);
+  const completionsFirst = sortBy(problemEntries, ({ action }) => action.type !== 'complete');
+  return uniqBy(completionsFirst, 'jobId').map((mainEntry) => ({
+    mainEntry,
+    entries: problemEntries.filter(({ jobId }) => jobId === mainEntry.jobId),
+  }));
 }

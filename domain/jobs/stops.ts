@@ -15,6 +15,8 @@ export interface Stop {
   carPark: CarParkSummary;
   /** Null if the planner has not ordered any of the jobs. */
   routeIndex: number | null;
+  /** The driver is on the way or has arrived. */
+  isStarted: boolean;
   /** By level, then bay. */
   jobs: DriverJob[];
 }
@@ -44,14 +46,16 @@ function groupIntoStops(jobs: DriverJob[]): Stop[] {
   return uniqBy(jobs.filter(isOpenJob), getStopKey).map((job) => {
     const stopJobs = listStopJobs(jobs, job);
     const routeIndex = min(stopJobs.map((stopJob) => stopJob.routeIndex)) ?? null;
-    return { key: getStopKey(job), window: job, carPark: job.carPark, routeIndex, jobs: stopJobs };
+    const isStarted = stopJobs.some(({ status }) => status !== 'assigned');
+    return { key: getStopKey(job), window: job, carPark: job.carPark, routeIndex, isStarted, jobs: stopJobs };
   });
 }
 
-/** In route order if every stop is planned. Otherwise by window, with planned stops first, then by car park. */
+/** Started stops first. Then in route order if every stop is planned, and otherwise by window and car park. */
 function sortStops(stops: Stop[]): Stop[] {
   const isPlanned = stops.every((stop) => stop.routeIndex !== null);
-  return sortBy(stops, isPlanned ? ['routeIndex'] : ['window.windowStart', 'routeIndex', 'carPark.name']);
+  const sortKeys = isPlanned ? ['routeIndex'] : ['window.windowStart', 'routeIndex', 'carPark.name'];
+  return sortBy(stops, [(stop) => !stop.isStarted, ...sortKeys]);
 }
 
 /** Each day is sorted on its own, because tomorrow's jobs are not planned yet. */

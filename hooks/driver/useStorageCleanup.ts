@@ -21,8 +21,7 @@ export function useStorageCleanup(serverJobs: DriverJob[] | undefined): void {
     if (!serverJobs) return;
 
     async function removeUnusedData(jobs: DriverJob[]): Promise<void> {
-      const settledIds = findSettledEntries(jobs, entries).map(({ id }) => id);
-      if (settledIds.length > 0) await outbox.removeEntries(settledIds);
+      await outbox.removeEntries(findSettledEntries(jobs, entries).map(({ id }) => id));
 
       for (const [jobId, { photoFileName }] of Object.entries(drafts.getState())) {
         if (jobs.some(({ id }) => id === jobId)) continue;

@@ -1,7 +1,7 @@
 import noop from 'lodash/noop';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ActionRequest, OutboxEntry } from '@/domain/jobs/outboxEntry';
+import type { ActionRequest, OutboxEntry, OutboxProblem } from '@/domain/jobs/outboxEntry';
 
 import { createScheduler, type Scheduler, type SchedulerOptions } from './scheduler';
 import { sendEntry, type Transport } from './sendEntry';
@@ -19,7 +19,8 @@ export interface Outbox extends Scheduler {
   enqueueActions(requests: ActionRequest[]): Promise<void>;
   /** Returns the job's refused entries to the queue. */
   retryRefused(jobId: string): Promise<void>;
-  markConflictSeen(entry: OutboxEntry): Promise<void>;
+  /** Marks the conflict as seen, and removes the refused actions that preceded it. */
+  dismissConflict(problem: OutboxProblem): Promise<void>;
   /** Removes readable and unreadable entries, and their photo files. */
   removeEntries(ids: string[]): Promise<void>;
 }
@@ -75,9 +76,23 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     return outcome !== null;
   }
 
+  async function removeEntries(ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
+    await storage.removeEntries(ids);
+    const { entries, unreadableEntries } = store.getState();
+    store.setState({
+      entries: entries.filter(({ id }) => !ids.includes(id)),
+      unreadableEntries: unreadableEntries.filter(({ id }) => !ids.includes(id)),
+    });
+    for (const { id, action } of entries) {
+      if (ids.includes(id) && action.type === 'photo') await photos.deletePhoto(action.fileName);
+    }
+  }
+
   return {
     ...scheduler,
     store,
+    removeEntries,
 
     async enqueueActions(requests: ActionRequest[]): Promise<void> {
       if (requests.length === 0) return;
@@ -101,20 +116,9 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
       scheduler.sendPending();
     },
 
-    markConflictSeen(entry: OutboxEntry): Promise<void> {
-      return updateEntry({ ...entry, state: 'conflictSeen' });
-    },
-
-    async removeEntries(ids: string[]): Promise<void> {
-      await storage.removeEntries(ids);
-      const { entries, unreadableEntries } = store.getState();
-      store.setState({
-        entries: entries.filter(({ id }) => !ids.includes(id)),
-        unreadableEntries: unreadableEntries.filter(({ id }) => !ids.includes(id)),
-      });
-      for (const { id, action } of entries) {
-        if (ids.includes(id) && action.type === 'photo') await photos.deletePhoto(action.fileName);
-      }
+    async dismissConflict({ mainEntry, entries }: OutboxProblem): Promise<void> {
+      await updateEntry({ ...mainEntry, state: 'conflictSeen' });
+      await removeEntries(entries.filter(({ action }) => action.type !== 'complete').map(({ id }) => id));
     },
   };
 }

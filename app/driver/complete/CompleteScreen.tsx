@@ -77,7 +77,7 @@ function CompletionForm({ job }: { job: DriverJob }): ReactElement {
           isSelected={isCarConfirmed}
           onPress={() => void form.setFieldValue('isCarConfirmed', !isCarConfirmed)}
         />
-        <PumpFields job={job} />
+        <PumpFields />
         <PhotoField {...photo} onTakePhoto={takePhoto} />
         {reading && (
           <ReadBackSheet

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Banner, Button } from '@/components/ui/primitives';
 import type { DriverJob } from '@/domain/jobs/driverJob';
+import { formatAmount } from '@/domain/jobs/jobText';
 import { formatDateTime } from '@/domain/time';
 import { useOutboxContents } from '@/hooks/driver/useOutbox';
 
-import { ConflictCard } from '../outbox/problemCards';
+import { ProblemCard } from '../outbox/problemCards';
 import { useDriverNavigation } from '../routes';
 
 /** How a finished job ended. One that ended without a fill can still have pumped litres recorded. */
@@ -14,13 +15,20 @@ export function JobOutcome({ job, now }: { job: DriverJob; now: number }): React
   const { entries } = useOutboxContents();
   const completion = entries.findLast(({ jobId, action }) => jobId === job.id && action.type === 'complete');
 
-  if (job.syncState === 'conflict' && completion) return <ConflictCard entry={completion} now={now} />;
+  if (job.syncState === 'conflict' && completion)
+    return <ProblemCard problem={{ mainEntry: completion, entries: [completion] }} now={now} />;
   if (job.status === 'delivered') {
+    const title = `${formatAmount(job)} pumped`;
     const time = formatDateTime(job.finishedAt ?? now, job.utcOffsetMinutes, now);
     return job.syncState === 'pending' ? (
-      <Banner tone="info" icon="cloud-upload-outline" title="Saved on this phone" message={time} />
+      <Banner
+        tone="info"
+        icon="cloud-upload-outline"
+        title={title}
+        message={`${time}. Saved on this phone until there’s signal.`}
+      />
     ) : (
-      <Banner tone="success" title="Fill completed" message={time} />
+      <Banner tone="success" title={title} message={time} />
     );
   }
 

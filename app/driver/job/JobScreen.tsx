@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
 import { CarIdentity, JobLocation, JobStatusBadge } from '@/components/ui/driver';
-import { Card, Row, Screen, showToast, Stack, Text } from '@/components/ui/primitives';
+import { Row, Screen, showToast, Text } from '@/components/ui/primitives';
+import { formatSpot } from '@/domain/format';
 import { isOpenJob, type DriverJob } from '@/domain/jobs/driverJob';
-import { describeLimit, formatAmount } from '@/domain/jobs/jobText';
 import { formatWindow } from '@/domain/time';
 import { useNow } from '@/hooks/useNow';
 
@@ -26,7 +26,11 @@ function JobDetail({ job, isOnSite }: { job: DriverJob; isOnSite: boolean }): Re
   const isOverdue = isOpen && job.windowEnd < now;
 
   return (
-    <Screen {...header} title="Job" footer={isOpen && <JobActions job={job} isOnSite={isOnSite} now={now} />}>
+    <Screen
+      {...header}
+      title={formatSpot(job) || 'Job'}
+      footer={isOpen && <JobActions job={job} isOnSite={isOnSite} now={now} />}
+    >
       <Row justify="space-between" wrap>
         <JobStatusBadge job={job} />
         <Text variant="smallStrong" color={isOverdue ? 'error' : 'muted'}>
@@ -34,16 +38,7 @@ function JobDetail({ job, isOnSite }: { job: DriverJob; isOnSite: boolean }): Re
         </Text>
       </Row>
       {!isOpen && <JobOutcome job={job} now={now} />}
-      <Stack gap="sm">
-        <CarIdentity job={job} />
-        {(isOpen || job.status === 'delivered') && (
-          <Card tone="neutral">
-            <Text variant="heading" align="center">
-              {isOpen ? describeLimit(job) : `${formatAmount(job)} pumped`}
-            </Text>
-          </Card>
-        )}
-      </Stack>
+      <CarIdentity job={job} />
       <JobLocation job={job} onOpenUrl={openUrl} />
       {isOpen && <JobProblems job={job} />}
       <Text variant="caption" color="muted" align="center" selectable>

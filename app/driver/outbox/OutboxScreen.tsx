@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { OutboxEntryRow } from '@/components/ui/driver';
 import { Button, EmptyState, ListGroup, Screen, Section } from '@/components/ui/primitives';
-import { isPending, needsAttention } from '@/domain/jobs/outboxEntry';
+import { isPending, listOutboxProblems } from '@/domain/jobs/outboxEntry';
 import { describePendingEntries } from '@/domain/jobs/outboxText';
 import { useDriverStores } from '@/hooks/driver/useDriverStores';
 import { useOutboxContents } from '@/hooks/driver/useOutbox';
 import { useIsOnline } from '@/hooks/useConnectivity';
 import { useNow } from '@/hooks/useNow';
 
-import { ConflictCard, RefusalCard, UnreadableEntryCard } from './problemCards';
+import { ProblemCard, UnreadableEntryCard } from './problemCards';
 
 export function OutboxScreen(): ReactElement {
   const { outbox } = useDriverStores();
@@ -17,8 +17,8 @@ export function OutboxScreen(): ReactElement {
   const isOnline = useIsOnline();
   const now = useNow();
   const pendingSummary = describePendingEntries(entries);
-  const problemEntries = entries.filter(needsAttention);
-  const hasProblems = problemEntries.length + unreadableEntries.length > 0;
+  const problems = listOutboxProblems(entries);
+  const hasProblems = problems.length + unreadableEntries.length > 0;
 
   return (
     <Screen
@@ -37,13 +37,9 @@ export function OutboxScreen(): ReactElement {
     >
       {hasProblems && (
         <Section title="Needs a look">
-          {problemEntries.map((entry) =>
-            entry.state === 'conflict' ? (
-              <ConflictCard key={entry.id} entry={entry} now={now} />
-            ) : (
-              <RefusalCard key={entry.id} entry={entry} now={now} />
-            ),
-          )}
+          {problems.map((problem) => (
+            <ProblemCard key={problem.mainEntry.jobId} problem={problem} now={now} />
+          ))}
           {unreadableEntries.map((entry) => (
             <UnreadableEntryCard key={entry.id} entry={entry} />
           ))}

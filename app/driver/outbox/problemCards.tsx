@@ -1,30 +1,34 @@
 import { useState, type ReactElement } from 'react';
 
 import { OutboxEntryRow } from '@/components/ui/driver';
-import { Banner, Button, Card, ConfirmSheet, Row, Text } from '@/components/ui/primitives';
-import type { OutboxEntry } from '@/domain/jobs/outboxEntry';
+import {
+  Banner,
+  Button,
+  Card,
+  ConfirmSheet,
+  ErrorBanner,
+  Row,
+  Stack,
+  Text,
+} from '@/components/ui/primitives';
+import type { OutboxProblem } from '@/domain/jobs/outboxEntry';
 import { useDriverStores } from '@/hooks/driver/useDriverStores';
 import { useServices } from '@/hooks/useServices';
 import { useSingleFlightMutation } from '@/hooks/useSingleFlightMutation';
 import { getErrorMessage } from '@/lib/errors';
 import type { UnreadableEntry } from '@/store/outbox/storage';
 
-interface EntryCardProps {
-  entry: OutboxEntry;
-  now: number;
-}
-
 interface RemoveButtonProps {
-  entryId: string;
-  /** Set when the entry may be the only record of pumped fuel. */
+  entryIds: string[];
+  /** Set when an entry may be the only record of pumped fuel. */
   needsConfirmation: boolean;
 }
 
-function RemoveButton({ entryId, needsConfirmation }: RemoveButtonProps): ReactElement {
+function RemoveButton({ entryIds, needsConfirmation }: RemoveButtonProps): ReactElement {
   const { outbox } = useDriverStores();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { mutate: removeEntry, error } = useSingleFlightMutation({
-    mutationFn: () => outbox.removeEntries([entryId]),
+  const { mutate: removeEntries, error } = useSingleFlightMutation({
+    mutationFn: () => outbox.removeEntries(entryIds),
     // The sheet is where the error is shown.
     onError: () => setIsConfirming(true),
   });
@@ -33,7 +37,7 @@ function RemoveButton({ entryId, needsConfirmation }: RemoveButtonProps): ReactE
       <Button
         label="Remove"
         variant="dangerGhost"
-        onPress={() => (needsConfirmation ? setIsConfirming(true) : removeEntry())}
+        onPress={() => (needsConfirmation ? setIsConfirming(true) : removeEntries())}
       />
       <ConfirmSheet
         isOpen={isConfirming}
@@ -43,36 +47,49 @@ function RemoveButton({ entryId, needsConfirmation }: RemoveButtonProps): ReactE
         cancelLabel="Keep it"
         isDestructive
         error={error && getErrorMessage(error)}
-        onConfirm={() => removeEntry()}
+        onConfirm={() => removeEntries()}
         onClose={() => setIsConfirming(false)}
       />
     </>
   );
 }
 
-export function ConflictCard({ entry, now }: EntryCardProps): ReactElement {
+export function ProblemCard({ problem, now }: { problem: OutboxProblem; now: number }): ReactElement {
   const { outbox } = useDriverStores();
-  return (
-    <Card gap="xs">
-      <Banner tone="warning" title="Sent for review" message={entry.message ?? undefined} />
-      <OutboxEntryRow entry={entry} tone="warning" now={now} />
-      {entry.state === 'conflict' && (
-        <Button label="Got it" variant="secondary" onPress={() => void outbox.markConflictSeen(entry)} />
-      )}
-    </Card>
-  );
-}
+  const { jobId, state, message, action } = problem.mainEntry;
+  const isRefused = state === 'refused';
+  const tone = isRefused ? 'error' : 'warning';
+  const dismissal = useSingleFlightMutation({ mutationFn: () => outbox.dismissConflict(problem) });
 
-export function RefusalCard({ entry, now }: EntryCardProps): ReactElement {
-  const { outbox } = useDriverStores();
   return (
-    <Card gap="xs">
-      <Banner tone="error" title="Not accepted" message={entry.message ?? undefined} />
-      <OutboxEntryRow entry={entry} tone="error" now={now} />
-      <Row justify="flex-end" wrap>
-        <RemoveButton entryId={entry.id} needsConfirmation={entry.action.type === 'complete'} />
-        <Button label="Try again" variant="secondary" onPress={() => void outbox.retryRefused(entry.jobId)} />
-      </Row>
+    <Card gap="none">
+      <Banner
+        tone={tone}
+        title={isRefused ? 'Not accepted' : 'Sent for review'}
+        message={message ?? undefined}
+      />
+      {problem.entries.map((entry) => (
+        <OutboxEntryRow key={entry.id} entry={entry} tone={tone} now={now} />
+      ))}
+      {isRefused ? (
+        <Row justify="flex-end" wrap>
+          <RemoveButton
+            entryIds={problem.entries.map(({ id }) => id)}
+            needsConfirmation={action.type === 'complete'}
+          />
+          <Button label="Try again" variant="secondary" onPress={() => void outbox.retryRefused(jobId)} />
+        </Row>
+      ) : (
+        <Stack>
+          <Text variant="small" color="muted">
+            Dispatch has your litres and decides what the customer pays.
+          </Text>
+          <ErrorBanner error={dismissal.error} />
+          {state === 'conflict' && (
+            <Button label="Got it" variant="secondary" onPress={() => dismissal.mutate()} />
+          )}
+        </Stack>
+      )}
     </Card>
   );
 }
@@ -90,7 +107,7 @@ export function UnreadableEntryCard({ entry }: { entry: UnreadableEntry }): Reac
         {entry.text}
       </Text>
       <Row justify="flex-end" wrap>
-        <RemoveButton entryId={entry.id} needsConfirmation />
+        <RemoveButton entryIds={[entry.id]} needsConfirmation />
         <Button label="Share" variant="secondary" onPress={() => void files.shareText(entry.text)} />
       </Row>
     </Card>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Banner, IconButton } from '@/components/ui/primitives';
 import { formatCount } from '@/domain/format';
-import { needsAttention } from '@/domain/jobs/outboxEntry';
+import { listOutboxProblems } from '@/domain/jobs/outboxEntry';
 import { describePendingEntries } from '@/domain/jobs/outboxText';
 import { useOutboxContents } from '@/hooks/driver/useOutbox';
 
@@ -19,7 +19,7 @@ export function useOutboxHeader(): OutboxHeader {
   const navigation = useDriverNavigation();
   const { entries, unreadableEntries } = useOutboxContents();
   const pendingSummary = describePendingEntries(entries);
-  const problemCount = entries.filter(needsAttention).length + unreadableEntries.length;
+  const problemCount = listOutboxProblems(entries).length + unreadableEntries.length;
   const openOutbox = (): void => navigation.navigate('Outbox');
 
   return {
@@ -35,7 +35,7 @@ export function useOutboxHeader(): OutboxHeader {
     banner: problemCount > 0 && (
       <Banner
         tone="error"
-        title={`${formatCount(problemCount, 'action needs', 'actions need')} a look`}
+        title={`${formatCount(problemCount, 'job needs', 'jobs need')} a look`}
         action={{ label: 'See why', onPress: openOutbox }}
       />
     ),

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { describeCar } from '@/domain/jobs/jobText';
+import { isOpenJob } from '@/domain/jobs/driverJob';
+import { describeCar, describeLimit } from '@/domain/jobs/jobText';
 import type { Job } from '@/domain/model/job';
 
 import { GradeTag, NumberPlate } from '../orders';
@@ -15,6 +16,11 @@ export function CarIdentity({ job }: { job: Job }): ReactElement {
         {describeCar(job)}
       </Text>
       <GradeTag grade={job.car.fuelGrade} size="large" />
+      {isOpenJob(job) && (
+        <Text variant="title" align="center">
+          {describeLimit(job)}
+        </Text>
+      )}
     </Stack>
   );
 }

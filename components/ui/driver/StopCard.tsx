@@ -15,13 +15,14 @@ interface StopCardProps {
 
 export function StopCard({ stop, now, onOpenJob }: StopCardProps): ReactElement {
   const isOverdue = stop.window.windowEnd < now;
+  const windowText = isOverdue ? formatWindow(stop.window, now) : stop.window.windowLabel;
   return (
     <ListGroup>
       <ListRow
         icon={stop.carPark.type === 'workplace' ? 'business-outline' : 'location-outline'}
         tone={isOverdue ? 'error' : 'primary'}
         title={stop.carPark.name}
-        subtitle={`${formatWindow(stop.window, now)} · ${formatCount(stop.jobs.length, 'car')}`}
+        subtitle={`${windowText} · ${formatCount(stop.jobs.length, 'car')}`}
         trailing={isOverdue && <Badge label="Overdue" tone="error" />}
       />
       {stop.jobs.map((job) => (

@@ -20,6 +20,14 @@ describe('listStops', () => {
     expect(listJobIds(jobs)).toEqual([['barangaroo'], ['kent'], ['later']]);
   });
 
+  test('the stop that the driver has started comes first', () => {
+    const jobs = [
+      buildDriverJob({ id: 'waiting' }),
+      buildDriverJob({ id: 'started', status: 'en_route', ...NEXT_WINDOW }),
+    ];
+    expect(listJobIds(jobs)).toEqual([['started'], ['waiting']]);
+  });
+
   test('levels and bays sort as numbers, however they were typed', () => {
     const jobs = [
       buildDriverJob({ id: 'third', level: 'B10', bay: '1' }),

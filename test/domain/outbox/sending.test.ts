@@ -1,5 +1,6 @@
 import range from 'lodash/range';
 
+import { listOutboxProblems } from '@/domain/jobs/outboxEntry';
 import { Refusal } from '@/domain/refusal';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 import { UnreachableError } from '@/lib/errors';
@@ -151,6 +152,14 @@ describe('refusals and conflicts', () => {
     call.mockResolvedValue({ outcome: 'conflict', message: refusal.message });
     await enqueueActions([start, arrive, complete]);
     expect(listEntries().at(-1)).toMatchObject({ state: 'conflict', message: refusal.message });
+  });
+
+  test('dismissing a conflict keeps its completion and removes the refusals before it', async () => {
+    const { outbox, call, enqueueActions, listEntries } = await startOutbox();
+    call.mockRejectedValueOnce(refusal).mockResolvedValue({ outcome: 'conflict', message: refusal.message });
+    await enqueueActions([arrive, complete]);
+    await outbox.dismissConflict(listOutboxProblems(listEntries())[0]);
+    expect(listEntries()).toMatchObject([{ action: COMPLETE_ACTION, state: 'conflictSeen' }]);
   });
 
   test('retryRefused sends a job’s refused entries in their original order', async () => {
