@@ -3,6 +3,7 @@ import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
+import { getStopKey, sortBySpot } from '../dispatch/stopOrder';
 import type { CarParkSummary } from '../model/carPark';
 import type { DeliveryWindow } from '../model/serviceArea';
 import { toLocalDate } from '../time';
@@ -19,22 +20,6 @@ export interface Stop {
   isStarted: boolean;
   /** By level, then bay. */
   jobs: DriverJob[];
-}
-
-function getStopKey(job: DriverJob): string {
-  return `${job.windowStart}:${job.carParkId}`;
-}
-
-/** A key that sorts "B2" before "b10", and "Level 3" with "3". */
-function toNaturalSortKey(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(/^(level|bay)|\s/g, '')
-    .replace(/\d+/g, (digits) => digits.padStart(6, '0'));
-}
-
-function sortBySpot(jobs: DriverJob[]): DriverJob[] {
-  return sortBy(jobs, [(job) => toNaturalSortKey(job.level), (job) => toNaturalSortKey(job.bay), 'id']);
 }
 
 /** The open jobs in the same window and car park as `job`. */

@@ -3,12 +3,15 @@ import { useQuery } from '@tanstack/react-query';
 import { isOpenJob, type DriverJob } from '@/domain/jobs/driverJob';
 import type { Coordinates } from '@/domain/model/carPark';
 import { MINUTE_MS } from '@/domain/time';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useServices } from '@/hooks/useServices';
 import type { LocationService } from '@/lib/services/device';
 
 import { useShift } from './useShift';
 
 const HEARTBEAT_INTERVAL_MS = 2 * MINUTE_MS;
+/** A draining outbox changes many statuses in quick succession, and one heartbeat covers them all. */
+const STATUS_DEBOUNCE_MS = 1_500;
 
 /** Never prompts for permission. */
 async function getPermittedPosition(location: LocationService): Promise<Coordinates | null> {
@@ -19,17 +22,19 @@ async function getPermittedPosition(location: LocationService): Promise<Coordina
 
 /**
  * Tells the server that the phone is reachable, which of `jobs` it has received and, during a shift, where it
- * is. Runs on an interval, on reconnect, on return to the foreground and whenever a new job arrives.
+ * is. The server then updates customers' arrival times, so besides its interval the heartbeat runs when a job
+ * arrives or changes status.
  */
 export function useHeartbeat(jobs: DriverJob[] | undefined): void {
   const { backend, location } = useServices();
   const isOnShift = Boolean(useShift().data);
-  const acknowledgedOrderIds = (jobs ?? [])
-    .filter((job) => isOpenJob(job) && job.acknowledgedAt === null)
-    .map(({ id }) => id);
+  const openJobs = (jobs ?? []).filter(isOpenJob);
+  const acknowledgedOrderIds = openJobs.filter((job) => job.acknowledgedAt === null).map(({ id }) => id);
+  const statusKey = openJobs.map(({ id, status }) => `${id}:${status}`).join();
+  const debouncedStatusKey = useDebouncedValue(statusKey, STATUS_DEBOUNCE_MS);
 
   useQuery({
-    queryKey: ['heartbeat', isOnShift, acknowledgedOrderIds],
+    queryKey: ['heartbeat', isOnShift, acknowledgedOrderIds, debouncedStatusKey],
     queryFn: async () => {
       const position = isOnShift ? await getPermittedPosition(location) : null;
       await backend.call('sendHeartbeat', { position, acknowledgedOrderIds });

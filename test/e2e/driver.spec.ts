@@ -198,3 +198,21 @@ test('an offline completion of a reassigned job is shown as a conflict and not c
   ]);
   await expectProcessorAmounts(backend, { captures: [], charges: [] });
 });
+
+test('a delivery draws down the stock that the shift started with', async ({ backend, openApp }) => {
+  const scenario = await createScenario(backend);
+  await createArrivedOrder(scenario);
+  const page = await openApp({ user: scenario.driver, path: '/shift' });
+  await page.getByRole('radio').last().click();
+  await page.getByRole('textbox', { name: 'Premium 98' }).fill('300');
+  await page.getByRole('button', { name: 'Start shift' }).click();
+
+  await openJob(page, 'BRM123');
+  await completeJob(page, { litres: 38.5 });
+  await page.getByRole('button', { name: 'On shift until' }).click();
+
+  await expect(page.getByRole('group', { name: 'On board' })).toContainText('261.5 L');
+  await expect
+    .poll(() => backend.readDocument('routes', scenario.driver.id))
+    .toMatchObject({ litresOnBoard: { premium98: 261.5 } });
+});
