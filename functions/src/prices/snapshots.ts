@@ -3,7 +3,7 @@ import { deflateSync, inflateSync } from 'node:zlib';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
 import { calculateBounds, getBoundary, isInBounds, listOuterRings } from '@/domain/geo';
-import { FUEL_GRADES, type FuelGrade } from '@/domain/model/fuel';
+import { FUEL_GRADES, type ByGrade, type FuelGrade } from '@/domain/model/fuel';
 import type { FeedRecord, StationPrice } from '@/domain/model/price';
 import type { ServiceArea } from '@/domain/model/serviceArea';
 import { isPriceFresh, STATION_RADIUS_KM } from '@/domain/prices/areaAverage';
@@ -45,36 +45,41 @@ export async function readStationPrices(
   return decodePrices(await readVersionAt(getSnapshots(db, serviceAreaId, grade), at));
 }
 
-async function writeSnapshot(
+async function writeSnapshots(
   { db, clock }: Services,
   area: ServiceArea,
-  grade: FuelGrade,
-  polledPrices: StationPrice[],
+  polledPrices: ByGrade<StationPrice[]>,
 ): Promise<void> {
-  const snapshots = getSnapshots(db, area.id, grade);
+  const grades = FUEL_GRADES.filter((grade) => polledPrices[grade].length > 0);
   const bounds = calculateBounds(listOuterRings(getBoundary(area)).flat(), STATION_RADIUS_KM);
   await db.runTransaction(async (transaction) => {
     const now = clock.now();
-    // An overlapping poll may have committed a snapshot with a slightly later time.
-    const previous = await readVersionAt(snapshots, now + MAX_CLOCK_SKEW_MS, transaction);
-    const effectiveAt = Math.max(now, previous?.effectiveAt ?? now);
-    const prices = mergePrices(decodePrices(previous), polledPrices).filter(
-      (price) => isInBounds(price, bounds) && isPriceFresh(price, now),
+    // An overlapping poll may have committed snapshots with a slightly later time.
+    const previousSnapshots = await Promise.all(
+      grades.map((grade) =>
+        readVersionAt(getSnapshots(db, area.id, grade), now + MAX_CLOCK_SKEW_MS, transaction),
+      ),
     );
-    const snapshot = { effectiveAt, stations: deflateSync(JSON.stringify(prices)) };
-    transaction.set(snapshots.doc(String(effectiveAt)), addTimeToLive(snapshot, effectiveAt + RETENTION_MS));
+    grades.forEach((grade, index) => {
+      const previous = previousSnapshots[index] ?? null;
+      const effectiveAt = Math.max(now, previous?.effectiveAt ?? now);
+      const prices = mergePrices(decodePrices(previous), polledPrices[grade]).filter(
+        (price) => isInBounds(price, bounds) && isPriceFresh(price, now),
+      );
+      const snapshot = { effectiveAt, stations: deflateSync(JSON.stringify(prices)) };
+      const reference = getSnapshots(db, area.id, grade).doc(String(effectiveAt));
+      transaction.set(reference, addTimeToLive(snapshot, effectiveAt + RETENTION_MS));
+    });
   });
 }
 
 /** Merges `records` into a new snapshot per area and grade. A station that is absent keeps its last price. */
 export async function storePrices(services: Services, records: FeedRecord[]): Promise<void> {
   const prices = selectCurrentPrices(records);
-  const grades = FUEL_GRADES.filter((grade) => prices[grade].length > 0);
-  const areas = await readServiceAreas(services.db);
-  // Every write finishes before a failure is reported, so that one area cannot hold back another.
-  const results = await Promise.allSettled(
-    areas.flatMap((area) => grades.map((grade) => writeSnapshot(services, area, grade, prices[grade]))),
-  );
-  const failure = results.find((result) => result.status === 'rejected');
-  if (failure) throw failure.reason;
+  // Every area is attempted before a failure is rethrown.
+  const errors: unknown[] = [];
+  for (const area of await readServiceAreas(services.db)) {
+    await writeSnapshots(services, area, prices).catch((error: unknown) => errors.push(error));
+  }
+  if (errors.length > 0) throw errors[0];
 }
