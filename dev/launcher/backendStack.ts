@@ -14,7 +14,7 @@ export interface BackendStack extends Service {
 }
 
 interface BackendStackOptions extends EmulatorOptions {
-  getFeedRecords?: () => unknown[];
+  getFeedRecords?: (time: number) => unknown[];
 }
 
 /** Starts all three emulators, the SMTP server and the price feed, and points this process at them. */

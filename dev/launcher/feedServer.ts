@@ -14,17 +14,17 @@ export interface FeedServer extends HttpService {
 interface FeedServerOptions {
   /** 0 selects any free port. */
   port: number;
-  getRecords?: () => unknown[];
+  getRecords?: (time: number) => unknown[];
 }
 
 /**
- * Starts a price feed that answers with `getRecords()`. `setReply`, or a PUT request with a `FeedReply`,
- * overrides the answer, and a DELETE request removes the override.
+ * Starts a price feed that answers with `getRecords` for the present, or for the `time` query parameter.
+ * `setReply`, or a PUT request with a `FeedReply`, overrides the answer. A DELETE request removes the override.
  */
 export async function startFeedServer({ port, getRecords }: FeedServerOptions): Promise<FeedServer> {
   let override: FeedReply | undefined;
 
-  const server = await startHttpServer(port, (request, response) => {
+  const server: HttpService = await startHttpServer(port, (request, response) => {
     if (request.method === 'PUT') {
       json(request).then(
         (reply) => {
@@ -37,7 +37,8 @@ export async function startFeedServer({ port, getRecords }: FeedServerOptions): 
       override = undefined;
       response.writeHead(204).end();
     } else {
-      const { status = 200, body }: FeedReply = override ?? { body: getRecords?.() ?? [] };
+      const time = Number(new URL(request.url ?? '', server.url).searchParams.get('time') ?? Date.now());
+      const { status = 200, body }: FeedReply = override ?? { body: getRecords?.(time) ?? [] };
       response.writeHead(status, { 'content-type': 'application/json' });
       response.end(typeof body === 'string' ? body : JSON.stringify(body));
     }

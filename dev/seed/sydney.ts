@@ -1,6 +1,11 @@
 import type { MultiPolygon } from 'geojson';
 import type { Coordinates } from '@/domain/model/carPark';
 
+export const SERVICE_AREA_ID = 'sydney';
+
+/** Open around the clock, so that drivers have current jobs at any hour. */
+export const OPENING_HOURS = { timezone: 'Australia/Sydney', openingHour: 0, closingHour: 24 };
+
 export const SYDNEY_OUTLINE: MultiPolygon = {
   type: 'MultiPolygon',
   coordinates: [
