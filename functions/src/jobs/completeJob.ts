@@ -1,5 +1,3 @@
-import clamp from 'lodash/clamp';
-
 import type { OperationInput } from '@/domain/api';
 import type { CompletionResult } from '@/domain/api/jobs';
 import { formatLitres } from '@/domain/format';
@@ -16,7 +14,7 @@ import { buildOrderAttention } from '../orders/orderAttention';
 import type { OrderContext } from '../orders/orderTransaction';
 import { updateOrder } from '../orders/updateOrder';
 import { readLocalPrices } from '../prices/localPrices';
-import { describeWithdrawal, getCompletionId, isActionApplied, requireFirstAssignment } from './jobAccess';
+import { clampActionTime, describeWithdrawal, getCompletionId, isActionApplied } from './jobAccess';
 
 type CompleteJobInput = OperationInput<'completeJob'>;
 
@@ -27,7 +25,7 @@ async function buildCompletion(
   driver: User,
 ): Promise<Completion> {
   const { actionId, occurredAt, deliveredLitres, meterReading, hasPhoto } = input;
-  const pricedAt = clamp(occurredAt, requireFirstAssignment(order, driver.id).at, clock.now());
+  const pricedAt = clampActionTime(order, { at: occurredAt, driverId: driver.id }, clock.now());
   const localPrices = await readLocalPrices(db, order.carPark, order.car.fuelGrade, pricedAt);
   return {
     actionId,

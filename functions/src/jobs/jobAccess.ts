@@ -1,13 +1,24 @@
+import clamp from 'lodash/clamp';
+
 import type { Order, TimelineEvent } from '@/domain/model/order';
 import { Refusal } from '@/domain/refusal';
 
 import { hashText } from '../core/hash';
 
 /** Refuses a driver who never held the job. */
-export function requireFirstAssignment(order: Order, driverId: string): TimelineEvent {
+export function requireFirstAssignment(order: Order, driverId: string | null): TimelineEvent {
   const assignment = order.timeline.find((event) => event.driverId === driverId);
   if (!assignment) throw new Refusal('notFound', 'We couldn’t find that job.');
   return assignment;
+}
+
+/** A phone's claimed time, limited to what the server can verify: from the assignment until `now`. */
+export function clampActionTime(
+  order: Order,
+  action: Pick<TimelineEvent, 'at' | 'driverId'>,
+  now: number,
+): number {
+  return clamp(action.at, requireFirstAssignment(order, action.driverId).at, now);
 }
 
 export function isActionApplied(

@@ -11,18 +11,21 @@ import { isOpenStatus } from '@/domain/orders/status';
 import { getReference, readDocument } from '../core/firestore';
 import type { Services } from '../core/services';
 import type { OrderChange } from '../orders/orderChange';
+import { clampActionTime } from './jobAccess';
 
 type JobProgress = Pick<Job, 'customer' | 'finishedAt'> & Partial<Pick<Job, 'driverNotes'>>;
 
 /** A driver can read the customer's mobile and the gate codes only while the job is open. */
-function getJobProgress(order: Order, customer: User | null): JobProgress {
+function getJobProgress(order: Order, customer: User | null, now: number): JobProgress {
   if (isOpenStatus(order.status)) {
     return {
       customer: customer && { firstName: getFirstName(customer.name), mobile: customer.mobile },
       finishedAt: null,
     };
   }
-  const finishedAt = order.deliveryPrice?.computedAt ?? order.timeline.at(-1)?.at ?? null;
+  const lastEvent = order.timeline.at(-1);
+  const finishedAt =
+    order.deliveryPrice?.computedAt ?? (lastEvent ? clampActionTime(order, lastEvent, now) : now);
   return { customer: null, driverNotes: '', finishedAt };
 }
 
@@ -46,9 +49,9 @@ export async function writeJob(
       driverNotes: carPark?.driverNotes ?? '',
       acknowledgedAt: null,
       routeIndex: null,
-      ...getJobProgress(after, customer),
+      ...getJobProgress(after, customer, clock.now()),
     });
   } else if (!isEqual(orderFields, pick(before, JOB_ORDER_FIELDS))) {
-    transaction.update(reference, { ...orderFields, ...getJobProgress(after, customer) });
+    transaction.update(reference, { ...orderFields, ...getJobProgress(after, customer, clock.now()) });
   }
 }

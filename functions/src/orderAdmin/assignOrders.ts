@@ -7,6 +7,7 @@ import { Refusal } from '@/domain/refusal';
 
 import { runForEach } from '../core/concurrency';
 import type { Services } from '../core/services';
+import { updateReassignedRoutes } from '../dispatch/updateRoute';
 import { assignOrder } from '../orders/assignOrder';
 
 /** Refuses the call only when no order could be assigned. */
@@ -29,6 +30,7 @@ export async function assignOrders(
 
   const assignedCount = orderIds.length - refused.length;
   if (assignedCount === 0 && refused[0]) throw refused[0].refusal;
+  await updateReassignedRoutes(services, input.driverId, orderIds);
   return {
     assignedCount,
     skipped: refused.map(({ orderId, refusal }) => ({ orderId, message: refusal.message })),

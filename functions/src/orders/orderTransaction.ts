@@ -11,6 +11,7 @@ import { Refusal } from '@/domain/refusal';
 import { readBusinessSettings } from '../core/businessSettings';
 import { getReference, readDocument } from '../core/firestore';
 import type { Services } from '../core/services';
+import { clearDispatchAttention } from '../dispatch/dispatchAttention';
 import { issueInvoice } from '../invoices/issueInvoice';
 import { writeJob } from '../jobs/writeJob';
 import { sendPush, writeNotification } from '../notifications/notify';
@@ -80,6 +81,7 @@ async function writeDerivedDocuments(
   }
   await writeJob(services, transaction, change);
   updateOrderAttention(services, transaction, change);
+  clearDispatchAttention(services, transaction, change);
   recordTotalsChange(services, transaction, change);
   recordSpendingChange(services, transaction, change);
 }
