@@ -56,9 +56,9 @@ export async function createUser(
   return user;
 }
 
-/** One station per price, all near `CAR_PARK_POSITION`, for every grade, observed now. */
-export function setStationPrices(backend: BackendClient, prices: number[]) {
-  const records = FUEL_GRADES.flatMap((grade) =>
+/** One station per price, all near `CAR_PARK_POSITION`, for every grade. */
+export function buildStationRecords(prices: number[], observedAt) {
+  return FUEL_GRADES.flatMap((grade) =>
     prices.map((centsPerLitre, index) => ({
       stationId: `station-${index + 1}`,
       name: `Harbour Fuel ${index + 1}`,
@@ -66,10 +66,13 @@ export function setStationPrices(backend: BackendClient, prices: number[]) {
       lng: CAR_PARK_POSITION.lng,
       grade,
       centsPerLitre,
-      observedAt: backend.clock.now(),
+      observedAt,
     })),
   );
-  return storePrices(backend.services, records);
+}
+
+export function setStationPrices(backend: BackendClient, prices: number[]) {
+  return storePrices(backend.services, buildStationRecords(prices, backend.clock.now()));
 }
 
 export async function createCarPark(backend: BackendClient, admin: User, fields = {}) {
