@@ -25,16 +25,17 @@ async function main() {
   const options = parseOptions();
   console.log(`Simulating ${options.orderCount} orders with seed ${options.seed}`);
   const backend = await startBackend();
-  const { counts, violations } = await runSimulation(backend, options).finally(backend.close);
+  const { counts, violations } = await runSimulation(backend, options);
 
   for (const name of Object.keys(counts).sort()) console.log(`${String(counts[name]).padStart(7)}  ${name}`);
   for (const violation of violations.slice(0, MAX_PRINTED_VIOLATIONS))
     console.error(`Violation: ${violation}`);
   console.log(`Seed ${options.seed}: ${violations.length} violations`);
   process.exitCode = violations.length > 0 ? 1 : 0;
+  await backend.close();
 }
 
 main().catch((error) => {
   console.error(error.message);
-  process.exitCode = 1;
+  process.exit(1);
 });

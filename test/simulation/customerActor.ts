@@ -2,20 +2,33 @@ import { randomUUID } from 'node:crypto';
 
 import { encodeLocalReceipt } from '@/dev/localReceipt';
 import { TEST_CARDS } from '@/dev/testCards';
-import { createTestCardToken } from '@/test/support/fixtures';
+import { createCar, createTestCardToken } from '@/test/support/fixtures';
 
 import { sendCall } from './unreliableClient';
 import type { World } from './world';
+
+const CARS_PER_CUSTOMER = 3;
 
 async function addRandomCard(world: World, customer) {
   const behaviour = world.sampleBoolean(0.4) ? 'approves' : world.sampleItem(TEST_CARDS).behaviour;
   await sendCall(world, customer, 'addCard', { token: createTestCardToken(behaviour) });
 }
 
-/** Runs between rounds: `removeCard` queries in a transaction, for which the emulator locks every order. */
-export async function removeOldCards(world: World) {
-  for (const customer of await world.backend.listDocuments('users', (user) => user.cards.length > 2)) {
-    await sendCall(world, customer, 'removeCard', { cardId: world.sampleItem(customer.cards).id });
+/**
+ * Removes spare cards and replaces deleted cars. It runs between rounds because both operations query in
+ * a transaction, for which the emulator locks the whole collection.
+ */
+export async function prepareAccounts(world: World) {
+  const { backend } = world;
+  const cars = await backend.listDocuments('cars', { deletedAt: null });
+  for (const customer of await backend.listDocuments('users', { role: 'customer' })) {
+    if (customer.cards.length > 2) {
+      await sendCall(world, customer, 'removeCard', { cardId: world.sampleItem(customer.cards).id });
+    }
+    const carCount = cars.filter((car) => car.userId === customer.id).length;
+    for (let index = carCount; index < CARS_PER_CUSTOMER; index++) {
+      await createCar(backend, customer, { tankLitres: world.sampleItem([60, null, null]) });
+    }
   }
 }
 
@@ -29,22 +42,6 @@ async function buyBundle(world: World, customer) {
   });
   world.redeemedTransactionIds.push(transactionId);
   await sendCall(world, customer, 'redeemReceipt', { receipt });
-}
-
-export async function replaceCar(world: World, customer, car) {
-  const { refusalCode } = await sendCall(world, customer, 'deleteCar', { carId: car.id });
-  if (refusalCode === 'carHasOpenOrder') return;
-  const { make, model, year, colour, plate, fuelGrade, tankLitres } = car;
-  await sendCall(world, customer, 'saveCar', {
-    carId: randomUUID(),
-    make,
-    model,
-    year,
-    colour,
-    plate,
-    fuelGrade,
-    tankLitres,
-  });
 }
 
 /** Changes cards, pays debts and buys credits, concurrently with the customer's orders. */

@@ -6,7 +6,7 @@ import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import type { Backend } from '@/test/support/backend';
 
 import { adjustOrder, cancelOrderAsAdmin, dispatchOrder, resolveAttentionItems } from './adminActor';
-import { manageAccount, orderFuel, removeOldCards, replaceCar } from './customerActor';
+import { manageAccount, orderFuel, prepareAccounts } from './customerActor';
 import { checkInvariants, readFinalState } from './invariants';
 import { changePrices } from './priceActor';
 import { checkRoundInvariants } from './roundInvariants';
@@ -42,7 +42,7 @@ function runCustomer(world: World, customer, cars) {
     manageAccount(world, customer.id),
     runOrder(world, customer, car),
     world.sampleBoolean(0.3) && runOrder(world, customer, world.sampleItem(cars)),
-    world.sampleBoolean(0.05) && replaceCar(world, customer, car),
+    world.sampleBoolean(0.05) && sendCall(world, customer, 'deleteCar', { carId: car.id }),
   ]);
 }
 
@@ -51,7 +51,7 @@ async function runRound(world: World) {
   // Eight days outlast a hold.
   backend.clock.advance(world.sampleBoolean(0.08) ? 8 * DAY_MS : world.sampleInteger(20, 240) * MINUTE_MS);
   await changePrices(world);
-  await removeOldCards(world);
+  await prepareAccounts(world);
   const cars = await backend.listDocuments('cars', { deletedAt: null });
   const reconnectedQueues = remove(world.offlineQueues, () => world.sampleBoolean(0.5));
   await Promise.all([
