@@ -16,6 +16,8 @@ import { StaffScreen } from './business/StaffScreen';
 import { CompaniesScreen } from './companies/CompaniesScreen';
 import { CompanyScreen } from './companies/CompanyScreen';
 import { CustomerScreen } from './customers/CustomerScreen';
+import { DispatchScreen } from './dispatch/DispatchScreen';
+import { PlanPreviewScreen } from './dispatch/PlanPreviewScreen';
 import { OrderScreen } from './orders/OrderScreen';
 import { ReportsScreen } from './reports/ReportsScreen';
 import { adminLinks, type AdminStackParamList, type AdminTabParamList } from './routes';
@@ -35,6 +37,7 @@ function AdminTabs(): ReactElement {
   const attentionCount = useAttentionItems().data?.length;
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={useTabScreenOptions({ hasRail: true })}>
+      <Tab.Screen name="Dispatch" component={DispatchScreen} options={createTabOptions('Dispatch', 'map')} />
       <Tab.Screen
         name="Attention"
         component={AttentionScreen}
@@ -56,6 +59,7 @@ export function AdminNavigator(): ReactElement {
     <LinkedNavigationContainer links={adminLinks}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={AdminTabs} />
+        <Stack.Screen name="PlanPreview" component={PlanPreviewScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="Order" component={OrderScreen} />
         <Stack.Screen name="Customer" component={CustomerScreen} />

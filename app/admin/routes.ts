@@ -4,18 +4,19 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 import { accountLinks, type AccountStackParamList } from '@/app/account/routes';
 import type { LinkTable } from '@/app/LinkedNavigationContainer';
 
+type OptionalAreaParams = { serviceAreaId?: string } | undefined;
+
 export type AdminTabParamList = {
-  Dispatch: undefined;
+  Dispatch: OptionalAreaParams;
   Attention: undefined;
   Setup: undefined;
   Reports: undefined;
   Profile: undefined;
 };
 
-type OptionalAreaParams = { serviceAreaId?: string } | undefined;
-
 export type AdminStackParamList = AccountStackParamList & {
   Tabs: NavigatorScreenParams<AdminTabParamList> | undefined;
+  PlanPreview: OptionalAreaParams;
   Search: undefined;
   Order: { orderId: string };
   Customer: { userId: string };
@@ -46,6 +47,7 @@ export const adminLinks: LinkTable<AdminStackParamList> = {
         Profile: 'profile',
       },
     },
+    PlanPreview: 'dispatch/plan',
     Search: 'search',
     Order: 'orders/:orderId',
     Customer: 'customers/:userId',

@@ -18,6 +18,7 @@ import { GoodwillButton, ResolveStoreRefundButton } from '../actions/creditActio
 import { CallDriverButton, CancelOrderButton, ClearFlagButton, ReplyButton } from '../actions/orderActions';
 import { ExcessLitresButtons, OwingButtons, RetryRefundButton } from '../actions/paymentActions';
 import { RefundButton } from '../actions/RefundButton';
+import { AssignButton } from '../dispatch/AssignButton';
 
 interface OrderAttentionActionsProps {
   kind: Exclude<AttentionKind, 'feed' | 'pendingCompany' | 'storeRefund'>;
@@ -63,6 +64,7 @@ function OrderAttentionActions({ kind, subjectId, order }: OrderAttentionActions
     case 'unplannable':
       return (
         <>
+          <AssignButton order={order} />
           <CallDriverButton order={order} />
           <CancelOrderButton order={order} />
         </>

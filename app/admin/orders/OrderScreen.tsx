@@ -16,6 +16,7 @@ import { useNow } from '@/hooks/useNow';
 import { CorrectLitresButton } from '../actions/CorrectLitresButton';
 import { CancelOrderButton } from '../actions/orderActions';
 import { RefundButton } from '../actions/RefundButton';
+import { AssignButton } from '../dispatch/AssignButton';
 import type { AdminScreenProps } from '../routes';
 import { InvoiceSection } from './InvoiceSection';
 import { AttentionSection, AuditSection, ConflictSection, PaymentSection } from './orderSections';
@@ -28,6 +29,7 @@ function OrderActions({ order }: { order: Order }): ReactElement | null {
   if (!isOpen && !isDelivered && !isRefundable) return null;
   return (
     <Row gap="sm" wrap>
+      {isOpen && <AssignButton order={order} />}
       {isOpen && <CancelOrderButton order={order} />}
       {isDelivered && <CorrectLitresButton order={order} />}
       {isRefundable && <RefundButton order={order} />}
