@@ -50,7 +50,7 @@ export const dispatchOperations = {
       position: optionalPositionField,
       acknowledgedOrderIds: orderIdsField,
     }),
-    result: NO_RESULT,
+    result: declareResult<{ serverTime: number }>(),
   },
   /** The windows in which the area has open orders, earliest first. */
   getDispatchWindows: {

@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq';
 
-import type { OperationInput } from '@/domain/api';
+import type { OperationInput, OperationResult } from '@/domain/api';
 import type { Coordinates } from '@/domain/model/carPark';
 import type { User } from '@/domain/model/user';
 
@@ -46,10 +46,11 @@ export async function sendHeartbeat(
   services: Services,
   input: OperationInput<'sendHeartbeat'>,
   driver: User,
-): Promise<void> {
+): Promise<OperationResult<'sendHeartbeat'>> {
   await Promise.all([
     recordContact(services, driver.id, input.position),
     acknowledgeJobs(services, driver.id, input.acknowledgedOrderIds),
   ]);
   await updateRoute(services, driver.id);
+  return { serverTime: services.clock.now() };
 }

@@ -86,7 +86,7 @@ test('the time saved by reordering late pinned jobs is not given to a new job', 
   expect(plan.unplanned).toEqual([{ jobIndex: 3, reason: 'noTime' }]);
 });
 
-test('the search finds the shortest tour of a 8 × 8 grid', () => {
+test('the search finds the shortest tour of an 8 × 8 grid', () => {
   const points = range(64).map((index) => [(index + 3) % 8, Math.floor(index / 8)]);
   const jobs = range(1, 64).map((point) => buildJob({ point, load: [1] }));
   expect(planProblem({ points, jobs }, { iterations: 0 }).totalMinutes).toBeGreaterThan(64);

@@ -125,6 +125,12 @@ test('a heartbeat without a shift records the contact but not the position', asy
   ]);
 });
 
+test('a heartbeat returns the server’s time', async () => {
+  expect(await sendHeartbeat(await createDispatchScenario(backend))).toEqual({
+    serverTime: parseLocalTime('07:00'),
+  });
+});
+
 test('an expired shift with no jobs left is ended', async () => {
   const scenario = await createDispatchScenario(backend);
   await startShift(scenario, { endsAt: parseLocalTime('09:00') });
