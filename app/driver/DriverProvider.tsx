@@ -2,15 +2,15 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import type { ReactElement, ReactNode } from 'react';
 
 import { EmptyState, Screen, showToast, SkeletonList } from '@/components/ui/primitives';
-import { summariseNotices, type JobNotice } from '@/domain/jobs/jobLog';
+import { summarizeNotices, type JobNotice } from '@/domain/jobs/jobLog';
 import { DriverStoresContext, useDriverStoresState } from '@/hooks/driver/useDriverStores';
-import { useHeartbeat } from '@/hooks/driver/useHeartbeat';
+import { ClockSkewContext, useHeartbeat } from '@/hooks/driver/useHeartbeat';
 import { useJobLogSync } from '@/hooks/driver/useJobNotices';
 import { JobsContext, useJobsState } from '@/hooks/driver/useJobs';
 import { useStorageCleanup } from '@/hooks/driver/useStorageCleanup';
 
 function announceNotices(notices: JobNotice[]): void {
-  const [firstLine = '', ...otherLines] = summariseNotices(notices);
+  const [firstLine = '', ...otherLines] = summarizeNotices(notices);
   showToast(otherLines.length === 0 ? firstLine : 'Several of your jobs have changed.', 'info');
   void notificationAsync(NotificationFeedbackType.Warning);
 }
@@ -19,8 +19,12 @@ function JobsProvider({ children }: { children: ReactNode }): ReactElement {
   const jobs = useJobsState();
   useJobLogSync(jobs.serverJobs, announceNotices);
   useStorageCleanup(jobs.serverJobs);
-  useHeartbeat(jobs.serverJobs);
-  return <JobsContext value={jobs}>{children}</JobsContext>;
+  const { hasClockSkew } = useHeartbeat(jobs.serverJobs);
+  return (
+    <JobsContext value={jobs}>
+      <ClockSkewContext value={hasClockSkew}>{children}</ClockSkewContext>
+    </JobsContext>
+  );
 }
 
 /** Mounts `children` once the outbox has loaded. Before that, a finished job would show as open. */

@@ -83,7 +83,7 @@ export function filterCurrentNotices(notices: JobNotice[], jobs: DriverJob[]): J
 }
 
 /** One line per notice, except that several new jobs share a line. */
-export function summariseNotices(notices: JobNotice[]): string[] {
+export function summarizeNotices(notices: JobNotice[]): string[] {
   const newJobCount = notices.filter(({ type }) => type === 'new').length;
   if (newJobCount <= 1) return notices.map(({ message }) => message);
   const otherMessages = notices.filter(({ type }) => type !== 'new').map(({ message }) => message);

@@ -1,4 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { createContext } from 'react';
 
 import { isOpenJob, type DriverJob } from '@/domain/jobs/driverJob';
 import type { Coordinates } from '@/domain/model/carPark';
@@ -12,6 +13,10 @@ import { useShift } from './useShift';
 const HEARTBEAT_INTERVAL_MS = 2 * MINUTE_MS;
 /** A draining outbox changes many statuses in quick succession, and one heartbeat covers them all. */
 const STATUS_DEBOUNCE_MS = 1_500;
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
+
+/** True while the device clock disagrees with the server's. */
+export const ClockSkewContext = createContext(false);
 
 /** Never prompts for permission. */
 async function getPermittedPosition(location: LocationService): Promise<Coordinates | null> {
@@ -25,7 +30,7 @@ async function getPermittedPosition(location: LocationService): Promise<Coordina
  * is. The server then updates customers' arrival times, so besides its interval the heartbeat runs when a job
  * arrives or changes status.
  */
-export function useHeartbeat(jobs: DriverJob[] | undefined): void {
+export function useHeartbeat(jobs: DriverJob[] | undefined): { hasClockSkew: boolean } {
   const { backend, location } = useServices();
   const isOnShift = Boolean(useShift().data);
   const openJobs = (jobs ?? []).filter(isOpenJob);
@@ -33,15 +38,18 @@ export function useHeartbeat(jobs: DriverJob[] | undefined): void {
   const statusKey = openJobs.map(({ id, status }) => `${id}:${status}`).join();
   const debouncedStatusKey = useDebouncedValue(statusKey, STATUS_DEBOUNCE_MS);
 
-  useQuery({
-    queryKey: ['heartbeat', isOnShift, acknowledgedOrderIds, debouncedStatusKey],
+  const { data: hasClockSkew = false } = useQuery({
+    queryKey: ['heartbeat', isOnShift, debouncedStatusKey],
     queryFn: async () => {
       const position = isOnShift ? await getPermittedPosition(location) : null;
-      await backend.call('sendHeartbeat', { position, acknowledgedOrderIds });
-      return null;
+      const sentAt = Date.now();
+      const { serverTime } = await backend.call('sendHeartbeat', { position, acknowledgedOrderIds });
+      return serverTime < sentAt - MAX_CLOCK_SKEW_MS || serverTime > Date.now() + MAX_CLOCK_SKEW_MS;
     },
     enabled: jobs !== undefined,
     refetchInterval: HEARTBEAT_INTERVAL_MS,
+    placeholderData: keepPreviousData,
     gcTime: 0,
   });
+  return { hasClockSkew };
 }

@@ -11,9 +11,10 @@ export interface Transport {
 
 export type SendOutcome = Pick<OutboxEntry, 'state' | 'message'>;
 
-/** These refuse the caller or the moment, not the action, which can succeed later. */
+/** These depend on the session or the server's state and not on the input, so a retry can succeed. */
 const TEMPORARY_REFUSAL_CODES: RefusalCode[] = [
   'unauthenticated',
+  'forbidden',
   'updateRequired',
   'rateLimited',
   'providerMissing',

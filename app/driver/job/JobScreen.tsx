@@ -13,7 +13,7 @@ import type { DriverScreenProps } from '../routes';
 import { JobActions } from './JobActions';
 import { JobLoader } from './JobLoader';
 import { JobOutcome } from './JobOutcome';
-import { JobProblems } from './JobProblems';
+import { EndJobActions } from './EndJobActions';
 
 function openUrl(url: string): void {
   Linking.openURL(url).catch(() => showToast('This phone has no app for that.', 'error'));
@@ -40,7 +40,7 @@ function JobDetail({ job, isOnSite }: { job: DriverJob; isOnSite: boolean }): Re
       {!isOpen && <JobOutcome job={job} now={now} />}
       <CarIdentity job={job} />
       <JobLocation job={job} onOpenUrl={openUrl} />
-      {isOpen && <JobProblems job={job} />}
+      {isOpen && <EndJobActions job={job} />}
       <Text variant="caption" color="muted" align="center" selectable>
         {`Order ${job.reference}`}
       </Text>

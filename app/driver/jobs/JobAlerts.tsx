@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/primitives';
-import { summariseNotices } from '@/domain/jobs/jobLog';
+import { summarizeNotices } from '@/domain/jobs/jobLog';
 import { useUnconfirmedFills } from '@/hooks/driver/useCompletionForm';
+import { ClockSkewContext } from '@/hooks/driver/useHeartbeat';
 import { useJobNotices } from '@/hooks/driver/useJobNotices';
 
 import { useDriverNavigation } from '../routes';
@@ -11,13 +12,22 @@ const REMOVED_JOB_HINT = 'Already pumped? Open the job in History to record the 
 
 export function JobAlerts(): ReactElement {
   const navigation = useDriverNavigation();
+  const hasClockSkew = useContext(ClockSkewContext);
   const unconfirmedFills = useUnconfirmedFills();
   const { notices, dismissNotices } = useJobNotices();
   const hasRemovedJob = notices.some(({ type }) => type === 'removed');
-  const noticeLines = [...summariseNotices(notices), ...(hasRemovedJob ? [REMOVED_JOB_HINT] : [])];
+  const noticeLines = [...summarizeNotices(notices), ...(hasRemovedJob ? [REMOVED_JOB_HINT] : [])];
 
   return (
     <>
+      {hasClockSkew && (
+        <Banner
+          tone="warning"
+          icon="time-outline"
+          title="This phone’s clock is wrong"
+          message="Fills are priced by their time. Turn on automatic date and time in your phone’s settings."
+        />
+      )}
       {unconfirmedFills.map((job) => (
         <Banner
           key={job.id}

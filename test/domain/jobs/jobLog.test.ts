@@ -2,7 +2,7 @@ import {
   EMPTY_JOB_LOG,
   findNewNotices,
   mergeServerJobs,
-  summariseNotices,
+  summarizeNotices,
   updateJobLog,
 } from '@/domain/jobs/jobLog';
 import { buildEntry, buildJob } from '@/test/support/jobBuilders';
@@ -50,7 +50,7 @@ test.each([
   ],
   ['the driver’s own completion, while in neither list', [{ open: [job] }, { entries: [buildEntry()] }], []],
 ])('notices for %s', (_description, snapshots, expectedLines) => {
-  expect(summariseNotices(applySnapshots(...snapshots).notices)).toEqual(expectedLines);
+  expect(summarizeNotices(applySnapshots(...snapshots).notices)).toEqual(expectedLines);
 });
 
 test('a withdrawn job is kept without its gate code and contact details', () => {

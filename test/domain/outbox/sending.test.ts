@@ -67,6 +67,7 @@ describe('retries', () => {
     ['no reply', new UnreachableError()],
     ['an unexpected error', new TypeError('undefined is not a function')],
     ['an expired token', new Refusal('unauthenticated', 'Sign in again.')],
+    ['an outdated role claim', new Refusal('forbidden', 'Not allowed.')],
     ['a required update', new Refusal('updateRequired', 'Update Brimful.')],
     ['a rate limit', new Refusal('rateLimited', 'Slow down.')],
     ['a provider outage', new Refusal('providerUnavailable', 'Try later.')],

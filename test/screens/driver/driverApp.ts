@@ -21,7 +21,7 @@ export function renderDriverApp({ jobs = [], driverStatuses = [], operations = {
     user: DRIVER,
     documents: { jobs, driverStatuses },
     operations: {
-      sendHeartbeat: noop,
+      sendHeartbeat: () => ({ serverTime: Date.now() }),
       startJob: noop,
       arriveAtJob: noop,
       failJob: noop,

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import range from 'lodash/range';
 import { AccessibilityInfo } from 'react-native';
 
 import { Refusal } from '@/domain/refusal';
@@ -41,6 +42,38 @@ test('a new job is announced', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     expect.stringContaining('New job: ABC123'),
   );
+});
+
+test('a wrong device clock is pointed out', async () => {
+  await renderDriverApp({ operations: { sendHeartbeat: () => ({ serverTime: Date.now() - DAY_MS }) } });
+  expect(await screen.findByText('This phone’s clock is wrong')).toBeOnTheScreen();
+});
+
+test('History shows a day’s totals only once the whole day has loaded', async () => {
+  const buildDeliveries = (count, finishedAt) =>
+    range(count).map((index) =>
+      buildCurrentJob({ id: `${finishedAt}-${index}`, status: 'delivered', deliveredLitres: 10, finishedAt }),
+    );
+  const jobs = [...buildDeliveries(2, Date.now()), ...buildDeliveries(79, Date.now() - DAY_MS)];
+  await renderDriverApp({ jobs, path: 'history' });
+  expect(await screen.findByText(/^Pumped in/)).toHaveTextContent('Pumped in 2 fills');
+
+  await pressButton('Show earlier days');
+
+  expect(await screen.findByText('790 L')).toBeOnTheScreen();
+});
+
+test('a sent action leaves storage once the listener reflects it', async () => {
+  const listOutboxKeys = async () =>
+    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('outbox:'));
+  const { backend } = await renderJobScreen();
+  await pressButton('Start');
+  await screen.findByText('On the way');
+  expect(await listOutboxKeys()).toHaveLength(1);
+
+  await act(async () => backend.setDocument('jobs', { ...job, status: 'en_route' }));
+
+  await waitFor(async () => expect(await listOutboxKeys()).toEqual([]), { timeout: 20_000 });
 });
 
 test('starting before the window asks first', async () => {

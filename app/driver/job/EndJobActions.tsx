@@ -16,7 +16,7 @@ import { useForm } from '@/hooks/useForm';
 import { useOpenNextJob } from './useOpenNextJob';
 
 /** A way to end a job without a fill. */
-interface Problem {
+interface EndOption {
   label: string;
   presetReasons: string[];
   submitLabel: string;
@@ -25,14 +25,14 @@ interface Problem {
 
 const reasonSchema = yup.object({ reason: reasonField });
 
-const CANCELLATION: Problem = {
+const CANCEL_OPTION: EndOption = {
   label: 'Cancel this job',
   presetReasons: [],
   submitLabel: 'Cancel the order',
   createAction: (reason) => ({ type: 'cancel', reason }),
 };
 
-function describeFailure(failureType: FailureType): Problem {
+function createFailureOption(failureType: FailureType): EndOption {
   return {
     label: FAILURE_LABELS[failureType],
     presetReasons: PRESET_FAILURE_REASONS[failureType],
@@ -41,14 +41,14 @@ function describeFailure(failureType: FailureType): Problem {
   };
 }
 
-function ProblemButton({ job, problem }: { job: DriverJob; problem: Problem }): ReactElement {
+function EndJobButton({ job, option }: { job: DriverJob; option: EndOption }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const { recordActions, saveError } = useActionRecorder();
   const openNextJob = useOpenNextJob(job);
-  const hasPresets = problem.presetReasons.length > 0;
+  const hasPresets = option.presetReasons.length > 0;
 
   function endJob(reason: string): void {
-    recordActions([{ job, action: problem.createAction(reason) }], () => {
+    recordActions([{ job, action: option.createAction(reason) }], () => {
       showToast(`${job.car.plate} ended without a fill.`);
       openNextJob();
     });
@@ -63,17 +63,17 @@ function ProblemButton({ job, problem }: { job: DriverJob; problem: Problem }): 
   return (
     <FormikProvider value={form}>
       <Button
-        label={problem.label}
+        label={option.label}
         variant={hasPresets ? 'outline' : 'dangerGhost'}
         size={hasPresets ? 'large' : 'medium'}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} title={problem.label} onClose={() => setIsOpen(false)}>
+      <Sheet isOpen={isOpen} title={option.label} onClose={() => setIsOpen(false)}>
         <Text color="muted">{`This ends the job for ${job.car.plate}. The customer pays nothing.`}</Text>
         {saveError !== null && <Banner tone="error" message={saveError} />}
         {hasPresets && (
           <Stack gap="sm">
-            {problem.presetReasons.map((reason) => (
+            {option.presetReasons.map((reason) => (
               <Button
                 key={reason}
                 label={reason}
@@ -90,17 +90,17 @@ function ProblemButton({ job, problem }: { job: DriverJob; problem: Problem }): 
           hint="Only staff see what you type."
           characterLimit={LIMITS.notesLength}
         />
-        <Button label={problem.submitLabel} variant="danger" onPress={form.submit} />
+        <Button label={option.submitLabel} variant="danger" onPress={form.submit} />
       </Sheet>
     </FormikProvider>
   );
 }
 
-export function JobProblems({ job }: { job: DriverJob }): ReactElement {
+export function EndJobActions({ job }: { job: DriverJob }): ReactElement {
   return (
     <Section title="Can’t fill this car?">
-      {[...FAILURE_TYPES.map(describeFailure), CANCELLATION].map((problem) => (
-        <ProblemButton key={problem.label} job={job} problem={problem} />
+      {[...FAILURE_TYPES.map(createFailureOption), CANCEL_OPTION].map((option) => (
+        <EndJobButton key={option.label} job={job} option={option} />
       ))}
     </Section>
   );
