@@ -7,8 +7,8 @@ import { setPendingLink } from '@/store/pendingLink';
 import { useIsUpdateRequired } from '@/store/updateRequired';
 
 import { AdminNavigator } from './admin/AdminNavigator';
-import { AccountSetup } from './auth/AccountSetup';
 import { AuthNavigator } from './auth/AuthNavigator';
+import { OnboardingGate } from './auth/onboarding/OnboardingGate';
 import { CustomerNavigator } from './customer/CustomerNavigator';
 import { DriverNavigator } from './driver/DriverNavigator';
 import { ProfileProvider } from './ProfileProvider';
@@ -43,9 +43,9 @@ export function RootNavigator(): ReactElement {
   if (!session) return <AuthNavigator />;
   return (
     <ProfileProvider>
-      <AccountSetup>
+      <OnboardingGate>
         <RoleNavigator />
-      </AccountSetup>
+      </OnboardingGate>
     </ProfileProvider>
   );
 }

@@ -1,7 +1,7 @@
 import noop from 'lodash/noop';
 import { useState } from 'react';
 
-import { getErrorMessage, isRefusal } from '@/lib/errors';
+import { isRefusal } from '@/lib/errors';
 
 import { useOperationMutation } from './useOperation';
 
@@ -15,7 +15,7 @@ export interface CodeRequest {
   /** Null until a code is on its way. */
   sentCode: SentCode | null;
   isSending: boolean;
-  sendError: string | undefined;
+  sendError: Error | null;
   /** Never rejects: a failure becomes `sendError`. */
   sendCode: (email: string) => Promise<unknown>;
   resetRequest: () => void;
@@ -35,7 +35,7 @@ export function useCodeRequest(): CodeRequest {
   return {
     sentCode,
     isSending: isPending,
-    sendError: error ? getErrorMessage(error) : undefined,
+    sendError: error,
     sendCode: (email) => mutateAsync({ email }).catch(noop),
     resetRequest: () => {
       setSentCode(null);

@@ -4,10 +4,9 @@ import * as yup from 'yup';
 
 import { EnterCodeScreen } from '@/app/auth/EnterCodeScreen';
 import { NewPasswordScreen } from '@/app/auth/NewPasswordScreen';
-import { ErrorBanner } from '@/components/ui/account/ErrorBanner';
-import { FormScreen } from '@/components/ui/account/FormScreen';
 import { NewPasswordField, PasswordField } from '@/components/ui/auth/credentialFields';
-import { showToast } from '@/components/ui/primitives';
+import { FormScreen } from '@/components/ui/forms';
+import { ErrorBanner, showToast } from '@/components/ui/primitives';
 import type { OperationInput } from '@/domain/api';
 import { currentPasswordField, newPasswordField } from '@/domain/schemas/password';
 import { useCodeRequest } from '@/hooks/useCodeRequest';
@@ -50,6 +49,7 @@ export function ChangePasswordScreen(): ReactElement {
       title="Change password"
       form={form}
       submitLabel="Save password"
+      isDiscardable
       secondaryAction={{
         label: 'Use an emailed code instead',
         isLoading: request.isSending,
@@ -58,7 +58,7 @@ export function ChangePasswordScreen(): ReactElement {
     >
       <PasswordField label="Current password" hint="Forgotten it, or never set one? Use an emailed code." />
       <NewPasswordField onSubmitEditing={form.submit} />
-      <ErrorBanner message={request.sendError} />
+      <ErrorBanner error={request.sendError} />
     </FormScreen>
   );
 }

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { EnterCodeScreen } from '@/app/auth/EnterCodeScreen';
-import { ErrorBanner } from '@/components/ui/account/ErrorBanner';
-import { Button, EmptyState, Screen } from '@/components/ui/primitives';
+import { Button, EmptyState, ErrorBanner, Screen } from '@/components/ui/primitives';
 import { useCodeRequest } from '@/hooks/useCodeRequest';
 import { useProfile } from '@/hooks/useProfile';
 import { useServices } from '@/hooks/useServices';
@@ -51,7 +50,7 @@ export function ConfirmEmailScreen(): ReactElement {
         title="Is this address yours?"
         message={`We’ll send a code to ${email}. We hold your tax invoices until you enter it.`}
       />
-      <ErrorBanner message={request.sendError} />
+      <ErrorBanner error={request.sendError} />
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { CustomerStackParamList } from '@/app/customer/routes';
+import { useCustomerNavigation } from '@/app/customer/routes';
 import { ListGroup, ListRow, Section } from '@/components/ui/primitives';
 import { formatCard } from '@/domain/format';
 import { useProfile } from '@/hooks/useProfile';
@@ -11,7 +10,7 @@ import { useWorkplaces } from '@/hooks/useWorkplaces';
 import { ProfileScreen } from './ProfileScreen';
 
 export function CustomerProfileScreen(): ReactElement {
-  const { navigate } = useNavigation<NavigationProp<CustomerStackParamList>>();
+  const { navigate } = useCustomerNavigation();
   const { cards, defaultPaymentMethodId } = useProfile();
   const waitlistEntry = useWaitlistEntry().data;
   const latestWorkplace = useWorkplaces().data?.[0];

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ContactFields } from '@/components/ui/account/ContactFields';
-import { FormScreen } from '@/components/ui/account/FormScreen';
-import { DiscardGuard } from '@/components/ui/forms';
+import { FormScreen } from '@/components/ui/forms';
 import { showToast, TextField } from '@/components/ui/primitives';
 import { profileSchema } from '@/domain/api/accounts';
 import { formatMobile } from '@/domain/format';
@@ -28,7 +27,6 @@ export function EditProfileScreen(): ReactElement {
     <FormScreen title="Your details" form={form} submitLabel="Save">
       <ContactFields onSubmit={form.submit} />
       <TextField label="Email" value={profile.email} hint="You sign in with this address." isDisabled />
-      <DiscardGuard isDirty={form.dirty && !form.isSubmitting} />
     </FormScreen>
   );
 }

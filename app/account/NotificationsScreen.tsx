@@ -1,20 +1,17 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { CustomerStackParamList } from '@/app/customer/routes';
-import { ErrorBanner } from '@/components/ui/account/ErrorBanner';
+import { useCustomerNavigation } from '@/app/customer/routes';
 import { NotificationCard } from '@/components/ui/account/NotificationCard';
-import { IconButton, ListScreen } from '@/components/ui/primitives';
+import { ErrorBanner, IconButton, ListScreen } from '@/components/ui/primitives';
 import type { Notification } from '@/domain/model/user';
 import { useIsOnline } from '@/hooks/useConnectivity';
 import { useMarkAsRead, useNotifications } from '@/hooks/useNotifications';
 import { useNow } from '@/hooks/useNow';
-import { getErrorMessage } from '@/lib/errors';
 
 import { PushSetting } from './PushSetting';
 
 export function NotificationsScreen(): ReactElement {
-  const navigation = useNavigation<NavigationProp<CustomerStackParamList>>();
+  const navigation = useCustomerNavigation();
   const notifications = useNotifications();
   const { mutate: markAsRead, error } = useMarkAsRead();
   const isOnline = useIsOnline();
@@ -39,7 +36,7 @@ export function NotificationsScreen(): ReactElement {
           />
         )
       }
-      banner={<ErrorBanner message={error && getErrorMessage(error)} />}
+      banner={<ErrorBanner error={error} />}
       listHeader={<PushSetting />}
       query={notifications}
       getKey={({ id }) => id}

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ErrorBanner } from '@/components/ui/account/ErrorBanner';
-import { Button, Card, IconTile, Row, Stack, Text } from '@/components/ui/primitives';
+import { Button, Card, ErrorBanner, IconTile, Row, Stack, Text } from '@/components/ui/primitives';
 import { usePushStatus, useSetPushEnabled } from '@/hooks/usePush';
-import { getErrorMessage } from '@/lib/errors';
 
 /** Explains notifications before the system asks for permission. Renders nothing once it has been answered. */
 export function PushOffer(): ReactElement | null {
@@ -22,7 +20,7 @@ export function PushOffer(): ReactElement | null {
           </Text>
         </Stack>
       </Row>
-      <ErrorBanner message={error && getErrorMessage(error)} />
+      <ErrorBanner error={error} />
       <Row gap="sm" justify="flex-end" wrap>
         <Button label="No thanks" variant="ghost" size="small" onPress={() => setPushEnabled(false)} />
         <Button

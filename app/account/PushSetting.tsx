@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ErrorBanner } from '@/components/ui/account/ErrorBanner';
-import { Banner, ListGroup, SwitchRow } from '@/components/ui/primitives';
+import { Banner, ErrorBanner, ListGroup, SwitchRow } from '@/components/ui/primitives';
 import { usePushStatus, useSetPushEnabled } from '@/hooks/usePush';
-import { getErrorMessage } from '@/lib/errors';
 
 export function PushSetting(): ReactElement {
   const status = usePushStatus();
@@ -35,7 +33,7 @@ export function PushSetting(): ReactElement {
           message="Notifications are blocked. Allow them for Brimful in your phone’s settings."
         />
       )}
-      <ErrorBanner message={error && getErrorMessage(error)} />
+      <ErrorBanner error={error} />
     </>
   );
 }

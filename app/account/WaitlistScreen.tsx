@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
 import { CityChoices } from '@/components/ui/account/CityChoices';
-import { ErrorBanner } from '@/components/ui/account/ErrorBanner';
 import {
   Banner,
   Button,
   EmptyState,
+  ErrorBanner,
   QueryView,
   Screen,
   Sheet,
@@ -13,7 +13,6 @@ import {
   Stack,
 } from '@/components/ui/primitives';
 import { useSetWaitlistCity, useWaitlistEntry } from '@/hooks/useWaitlist';
-import { getErrorMessage } from '@/lib/errors';
 
 /** With `onContinue`, this is the last step of onboarding. */
 export function WaitlistScreen({ onContinue }: { onContinue?: () => void }): ReactElement {
@@ -55,7 +54,7 @@ export function WaitlistScreen({ onContinue }: { onContinue?: () => void }): Rea
         )}
       </QueryView>
       {entry === null && <Banner tone="neutral" message="You’re not on the waitlist." />}
-      <ErrorBanner message={error && getErrorMessage(error)} />
+      <ErrorBanner error={error} />
       {entry !== undefined && (
         <Stack gap="sm">
           <Button

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { FormScreen } from '@/components/ui/account/FormScreen';
 import { EmailField } from '@/components/ui/auth/credentialFields';
-import { Text } from '@/components/ui/primitives';
+import { FormScreen } from '@/components/ui/forms';
+import { ErrorBanner, Text } from '@/components/ui/primitives';
 import { OPERATIONS, type OperationInput } from '@/domain/api';
 import { useCodeRequest } from '@/hooks/useCodeRequest';
 import { useForm } from '@/hooks/useForm';
@@ -54,9 +54,10 @@ export function CodeSignInScreen({ route }: AuthScreenProps<'CodeSignIn' | 'Forg
 
   const { title, introduction } = SCREEN_TEXT[route.name];
   return (
-    <FormScreen title={title} form={{ ...form, submitError: request.sendError }} submitLabel="Send code">
+    <FormScreen title={title} form={form} submitLabel="Send code" isDiscardable>
       <Text color="muted">{introduction}</Text>
       <EmailField enterKeyHint="send" onSubmitEditing={form.submit} />
+      <ErrorBanner error={request.sendError} />
     </FormScreen>
   );
 }

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { ErrorBanner } from '@/components/ui/account/ErrorBanner';
 import { CodeInput } from '@/components/ui/auth/CodeInput';
 import { ResendButton } from '@/components/ui/auth/ResendButton';
-import { Button, IconTile, Screen, Stack, Text } from '@/components/ui/primitives';
+import { Button, ErrorBanner, IconTile, Screen, Stack, Text } from '@/components/ui/primitives';
 import type { CodeRequest, SentCode } from '@/hooks/useCodeRequest';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useSingleFlightMutation } from '@/hooks/useSingleFlightMutation';
@@ -60,7 +59,7 @@ export function EnterCodeScreen({
           onChange={changeCode}
           onFilled={(code) => verification.mutate(code)}
         />
-        <ErrorBanner message={request.sendError} />
+        <ErrorBanner error={request.sendError} />
         <ResendButton resendAt={resendAt} isLoading={request.isSending} onPress={resendCode} />
       </Stack>
     </Screen>

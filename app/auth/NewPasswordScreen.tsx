@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import * as yup from 'yup';
 
-import { FormScreen } from '@/components/ui/account/FormScreen';
 import { NewPasswordField } from '@/components/ui/auth/credentialFields';
+import { FormScreen } from '@/components/ui/forms';
 import { showToast, Text } from '@/components/ui/primitives';
 import { newPasswordField } from '@/domain/schemas/password';
 import { useForm } from '@/hooks/useForm';
@@ -40,6 +40,7 @@ export function NewPasswordScreen({ reason, onFinish }: NewPasswordScreenProps):
       title="Choose a new password"
       form={form}
       submitLabel="Save password"
+      isDiscardable
       secondaryAction={{ label: 'Not now', onPress: onFinish }}
     >
       <Text color="muted">{INTRODUCTIONS[reason]}</Text>

@@ -3,11 +3,10 @@ import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import * as yup from 'yup';
 
-import { ErrorBanner } from '@/components/ui/account/ErrorBanner';
 import { EmailField, PasswordField } from '@/components/ui/auth/credentialFields';
 import { WelcomeHero } from '@/components/ui/auth/WelcomeHero';
 import { Wordmark } from '@/components/ui/brand/Wordmark';
-import { Button, Row, Screen, Stack, Text } from '@/components/ui/primitives';
+import { Banner, Button, Row, Screen, Stack, Text } from '@/components/ui/primitives';
 import { emailField } from '@/domain/schemas/fields';
 import { currentPasswordField } from '@/domain/schemas/password';
 import { useForm } from '@/hooks/useForm';
@@ -49,7 +48,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
         </Stack>
       </FormikProvider>
       <Stack gap="sm">
-        <ErrorBanner message={form.submitError} />
+        {form.submitError ? <Banner tone="error" message={form.submitError} /> : null}
         <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submit} />
         <Button
           label="Email me a code instead"

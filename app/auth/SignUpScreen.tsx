@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import * as yup from 'yup';
 
-import { FormScreen } from '@/components/ui/account/FormScreen';
 import { EmailField, NewPasswordField } from '@/components/ui/auth/credentialFields';
+import { FormScreen } from '@/components/ui/forms';
 import { Button, Row, Stack, Text } from '@/components/ui/primitives';
 import { emailField } from '@/domain/schemas/fields';
 import { newPasswordField } from '@/domain/schemas/password';
@@ -26,6 +26,7 @@ export function SignUpScreen({ navigation, route }: AuthScreenProps<'SignUp'>): 
       title="Create your account"
       form={form}
       submitLabel="Create account"
+      isDiscardable
       secondaryAction={{
         label: 'Sign up with an emailed code',
         onPress: () => navigation.navigate('CodeSignIn', { email: form.values.email || undefined }),

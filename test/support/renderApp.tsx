@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
-import { act, cleanup, render, waitFor } from '@testing-library/react-native';
+import { act, cleanup, configure, render, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 
@@ -16,7 +16,7 @@ import { useIsUpdateRequired } from '@/store/updateRequired';
 
 import { createFakeBackend, type FakeBackendOptions } from './fakeBackend';
 
-// Both read the app manifest, which exists only in a built app.
+// expo-linking reads the app manifest, which exists only in a built app.
 jest.mock('expo-linking', () => ({ createURL: (path) => `brimful://${path}`, getLinkingURL: jest.fn() }));
 
 // Garbage collection timers would otherwise keep the Jest process alive.
@@ -31,6 +31,9 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 notifyManager.setNotifyFunction((notify) => act(notify));
+
+// A screen's modules are compiled when it first renders, which can exceed the default timeout.
+configure({ asyncUtilTimeout: 20_000 });
 
 afterEach(async () => {
   cleanup();
@@ -91,6 +94,6 @@ export async function renderApp({
       {element ? <ProfileProvider>{element}</ProfileProvider> : <RootNavigator />}
     </AppProviders>,
   );
-  await waitFor(() => expect(view.toJSON()).not.toBeNull(), { timeout: 30_000 });
+  await waitFor(() => expect(view.toJSON()).not.toBeNull());
   return { backend, unmount: view.unmount };
 }

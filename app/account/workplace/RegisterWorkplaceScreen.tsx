@@ -2,9 +2,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 
-import { FormScreen } from '@/components/ui/account/FormScreen';
 import { EmailField } from '@/components/ui/auth/credentialFields';
-import { DiscardGuard, FormTextField } from '@/components/ui/forms';
+import { FormScreen, FormTextField } from '@/components/ui/forms';
 import { Text } from '@/components/ui/primitives';
 import { OPERATIONS } from '@/domain/api';
 import { useForm } from '@/hooks/useForm';
@@ -47,7 +46,6 @@ export function RegisterWorkplaceScreen({
       <FormTextField name="contactName" label="Contact name" autoCapitalize="words" autoComplete="name" />
       <EmailField name="workEmail" label="Work email" />
       <FormTextField name="estUsers" label="Estimated number of users" inputMode="numeric" />
-      <DiscardGuard isDirty={form.dirty && !form.isSubmitting} />
     </FormScreen>
   );
 }

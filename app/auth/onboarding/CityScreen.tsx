@@ -1,35 +1,31 @@
 import { useState, type ReactElement } from 'react';
 
 import { CityChoices } from '@/components/ui/account/CityChoices';
-import { ErrorBanner } from '@/components/ui/account/ErrorBanner';
-import { Button, Screen, Text } from '@/components/ui/primitives';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { Button, ErrorBanner, Screen, Text } from '@/components/ui/primitives';
 import { useSingleFlightMutation } from '@/hooks/useSingleFlightMutation';
-import { getErrorMessage } from '@/lib/errors';
 
-interface CityScreenProps {
-  onSubmit: (city: string) => Promise<void>;
-  onBack: () => void;
-}
+import type { OnboardingScreenProps } from './routes';
 
-export function CityScreen({ onSubmit, onBack }: CityScreenProps): ReactElement {
+export function CityScreen({ route, onComplete }: OnboardingScreenProps<'City'>): ReactElement {
   const [city, setCity] = useState('');
-  const { mutate: submitCity, isPending, error } = useSingleFlightMutation({ mutationFn: onSubmit });
-  useHardwareBack(onBack);
+  const {
+    mutate: submitCity,
+    isPending,
+    error,
+  } = useSingleFlightMutation({ mutationFn: () => onComplete({ ...route.params, position: null, city }) });
 
   return (
     <Screen
       title="Where do you park?"
-      onBack={onBack}
       footer={
         <>
-          <ErrorBanner message={error && getErrorMessage(error)} />
+          <ErrorBanner error={error} />
           <Button
             label="Continue"
             detail={city || 'Choose your city'}
             isDisabled={!city}
             isLoading={isPending}
-            onPress={() => submitCity(city)}
+            onPress={() => submitCity()}
           />
         </>
       }

@@ -1,29 +1,30 @@
 import type { ReactElement } from 'react';
 
 import { ContactFields } from '@/components/ui/account/ContactFields';
-import { FormScreen } from '@/components/ui/account/FormScreen';
+import { FormScreen } from '@/components/ui/forms';
 import { Banner, Text } from '@/components/ui/primitives';
 import { profileSchema } from '@/domain/api/accounts';
-import { formatMobile } from '@/domain/format';
-import type { User } from '@/domain/model/user';
 import { useForm } from '@/hooks/useForm';
+import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
 
-export type Contact = Pick<User, 'name' | 'mobile'>;
+import type { OnboardingScreenProps } from './routes';
 
-interface ContactScreenProps {
-  initialContact: Contact;
-  onSubmit: (contact: Contact) => Promise<void>;
-}
-
-export function ContactScreen({ initialContact, onSubmit }: ContactScreenProps): ReactElement {
+export function ContactScreen({ navigation, onComplete }: OnboardingScreenProps<'Contact'>): ReactElement {
+  const { location } = useServices();
   const { email, role } = useSession();
   const signOut = useSignOut();
   const form = useForm({
     schema: profileSchema,
-    initialValues: { name: initialContact.name, mobile: formatMobile(initialContact.mobile) },
-    onSubmit,
+    initialValues: { name: '', mobile: '' },
+    onSubmit: async (contact) => {
+      if (role !== 'customer') return onComplete({ ...contact, position: null, city: '' });
+
+      const result = await location.requestPosition();
+      if (result.status === 'granted') await onComplete({ ...contact, position: result.position, city: '' });
+      else navigation.navigate('City', contact);
+    },
   });
 
   return (
@@ -31,6 +32,7 @@ export function ContactScreen({ initialContact, onSubmit }: ContactScreenProps):
       title="Welcome to Brimful"
       form={form}
       submitLabel="Continue"
+      isDiscardable
       secondaryAction={{ label: 'Use another account', onPress: () => signOut.mutate() }}
     >
       <Text color="muted">
