@@ -25,6 +25,10 @@ export const deviceLocation: LocationService = {
   },
 
   async hasPermission(): Promise<boolean> {
-    return (await Location.getForegroundPermissionsAsync()).granted;
+    try {
+      return (await Location.getForegroundPermissionsAsync()).granted;
+    } catch {
+      return false;
+    }
   },
 };

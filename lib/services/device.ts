@@ -9,8 +9,9 @@ export interface KeyValueStorage {
 export type LocationResult =
   { status: 'granted'; position: Coordinates } | { status: 'denied' } | { status: 'unavailable' };
 
+/** Location is optional, so neither method rejects. */
 export interface LocationService {
-  /** Prompts for permission if needed. Never rejects. */
+  /** Prompts for permission if needed. */
   requestPosition(): Promise<LocationResult>;
   hasPermission(): Promise<boolean>;
 }

@@ -64,6 +64,10 @@ export function buildUser(overrides: Partial<User> = {}): User {
   };
 }
 
+export function setLaunchPath(path: string | undefined) {
+  jest.mocked(getLinkingURL).mockReturnValue(path ? `brimful://${path}` : null);
+}
+
 interface RenderAppOptions extends FakeBackendOptions {
   /** The path of the link that launches the app, such as "orders/abc". */
   path?: string;
@@ -85,7 +89,7 @@ export async function renderApp({
 }: RenderAppOptions = {}) {
   const backend = createFakeBackend({ user, ...backendOptions });
   backend.setReachable(isReachable);
-  jest.mocked(getLinkingURL).mockReturnValue(path ? `brimful://${path}` : null);
+  setLaunchPath(path);
 
   const view = render(
     <AppProviders

@@ -1,0 +1,69 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { PushOffer } from '@/app/account/PushOffer';
+import { renderApp } from '@/test/support/renderApp';
+
+const notification = {
+  id: 'notification-1',
+  userId: 'user-1',
+  title: 'Sam is on the way',
+  body: 'Please leave the fuel flap unlocked.',
+  orderId: null,
+  read: false,
+  createdAt: Date.UTC(2027, 0, 8),
+};
+const GRANTED = { status: 'granted', token: 'device-token' };
+
+function createPush(registration) {
+  return { register: jest.fn(async () => registration), onMessage: jest.fn(() => () => {}) };
+}
+
+async function turnOnPush(push) {
+  const operations = { registerPushToken: jest.fn(), unregisterPushToken: jest.fn() };
+  const { backend } = await renderApp({ path: 'notifications', operations, services: { push } });
+  fireEvent(await screen.findByRole('switch', { name: 'Push notifications' }), 'valueChange', true);
+  return { backend, operations };
+}
+
+test('with notifications denied, a status change shows inside the app only', async () => {
+  const push = createPush({ status: 'denied' });
+  const { backend, operations } = await turnOnPush(push);
+  await screen.findByText(/^Notifications are blocked/);
+
+  backend.setDocument('notifications', notification);
+
+  expect(await screen.findByText('Sam is on the way')).toBeOnTheScreen();
+  expect(operations.registerPushToken).not.toHaveBeenCalled();
+  expect(push.onMessage).not.toHaveBeenCalled();
+});
+
+test('with notifications allowed, the token is registered and messages are shown', async () => {
+  const push = createPush(GRANTED);
+  const { operations } = await turnOnPush(push);
+  await screen.findByText('Updates are sent to this phone.');
+
+  act(() => push.onMessage.mock.calls[0][0](notification));
+
+  expect(await screen.findByText('Sam is on the way')).toBeOnTheScreen();
+  expect(operations.registerPushToken).toHaveBeenCalledWith({ token: 'device-token' });
+});
+
+test('turning notifications off unregisters the token', async () => {
+  const { operations } = await turnOnPush(createPush(GRANTED));
+  await screen.findByText('Updates are sent to this phone.');
+
+  fireEvent(screen.getByRole('switch', { name: 'Push notifications' }), 'valueChange', false);
+
+  await screen.findByText('Updates show in the app only.');
+  expect(operations.unregisterPushToken).toHaveBeenCalledWith({ token: 'device-token' });
+});
+
+test('declining the offer hides it without prompting for permission', async () => {
+  const push = createPush(GRANTED);
+  await renderApp({ services: { push }, element: <PushOffer /> });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'No thanks' }));
+
+  await waitFor(() => expect(screen.queryByText('Turn on notifications')).not.toBeOnTheScreen());
+  expect(push.register).not.toHaveBeenCalled();
+});
