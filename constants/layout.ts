@@ -10,7 +10,7 @@ export const sizes = {
   control: 52,
   /** Drivers wear gloves. */
   largeControl: 64,
-  header: 60,
+  header: 68,
   contentMaxWidth: 640,
   wideContentMaxWidth: 1200,
   wideLayoutMinWidth: 900,

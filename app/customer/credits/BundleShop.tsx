@@ -44,7 +44,7 @@ export function BundleShop({ billing }: { billing: Billing }): ReactElement {
   return (
     <QueryView query={schedule}>
       {({ bundles, standardFeeCents }) => (
-        <Stack gap="sm">
+        <Stack>
           <Stack role="radiogroup" aria-label="Fee bundles" gap="sm">
             {bundles.map((bundle) => (
               <BundleChoice

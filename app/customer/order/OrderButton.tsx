@@ -2,7 +2,7 @@ import noop from 'lodash/noop';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/primitives';
-import { formatCents, formatPrice } from '@/domain/format';
+import { formatCents, formatLitres, formatPrice } from '@/domain/format';
 import type { WindowOption } from '@/domain/model/serviceArea';
 import { calculateHoldCents } from '@/domain/orders/amounts';
 import { buildOrderRequest, type ResolvedDraft } from '@/domain/orders/draft';
@@ -30,7 +30,7 @@ export function OrderButton({ selection, quote, window, placement }: OrderButton
   const navigation = useCustomerNavigation();
   const restriction = useOrderingRestriction();
   const { defaultPaymentMethodId } = useProfile();
-  const { spot, isStaffConfirmed } = selection;
+  const { spot, isStaffConfirmed, requestedLitres } = selection;
   const offer = quote.data;
 
   if (restriction) return <DisabledOrderButton reason={restriction} />;
@@ -51,11 +51,12 @@ export function OrderButton({ selection, quote, window, placement }: OrderButton
   if (!defaultPaymentMethodId) return <AddCardButton />;
 
   const { centsPerLitre } = offer.quote;
+  const amount = requestedLitres === null ? 'Full tank' : formatLitres(requestedLitres);
   const holdCents = calculateHoldCents(selection, centsPerLitre, offer.serviceFeeCents);
   return (
     <Button
       label={`Place order · ${formatCents(holdCents)} hold`}
-      detail={`${window.dayLabel}, ${window.windowLabel} · ${formatPrice(centsPerLitre)}`}
+      detail={`${window.dayLabel}, ${window.windowLabel} · ${amount} at ${formatPrice(centsPerLitre)}`}
       isLoading={placement.isPending}
       onPress={() => placement.submit(buildOrderRequest({ ...selection, spot }, offer, window))}
     />

@@ -41,6 +41,7 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
         order={order}
         onEditSpot={canEditSpot(status) ? () => navigation.navigate('EditOrderSpot', { orderId }) : undefined}
       />
+      {isOpen && <CancelOrderButton order={order} />}
       <OrderReceipt order={order}>
         {order.invoiceRevision > 0 && <InvoiceButton order={order} />}
       </OrderReceipt>
@@ -68,7 +69,6 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
           onPress={() => navigation.navigate('ReportProblem', { orderId })}
         />
       )}
-      {isOpen && <CancelOrderButton order={order} />}
     </Screen>
   );
 }

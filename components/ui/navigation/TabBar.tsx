@@ -78,7 +78,7 @@ const useStyles = createStyles((theme) => ({
     padding: PILL_PADDING,
     borderRadius: radii.pill,
     backgroundColor: theme.colors.tabBar,
-    boxShadow: `0 6px 20px ${theme.colors.shadow}`,
+    boxShadow: theme.isDark ? `0 0 0 1px ${theme.colors.border}` : `0 6px 20px ${theme.colors.shadow}`,
   },
   rail: {
     width: 200,

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/layout';
 import { createStyles } from '@/constants/theme';
@@ -10,6 +10,8 @@ import { Row, Stack, Text } from '../primitives';
 
 /** Prices differ by a few percent, so the scale starts at the lowest one, which gets this bar width. */
 const MIN_BAR_PERCENT = 30;
+/** Equal in every row, so that the segments of the average line join up. */
+const PRICE_COLUMN_WIDTH = 42;
 
 interface PriceBarProps {
   name: string;
@@ -29,6 +31,7 @@ function PriceBar({
   isHighlighted,
 }: PriceBarProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const textProps = isHighlighted
     ? ({ variant: 'smallStrong', color: 'primary' } as const)
     : ({ variant: 'small' } as const);
@@ -46,7 +49,9 @@ function PriceBar({
         <View style={[styles.bar, isHighlighted && styles.highlightedBar, { width: `${barPercent}%` }]} />
         <View style={[styles.averageLine, { left: `${averagePercent}%` }]} />
       </View>
-      <Text {...textProps}>{centsPerLitre.toFixed(1)}</Text>
+      <Text {...textProps} align="right" style={{ minWidth: PRICE_COLUMN_WIDTH * fontScale }}>
+        {centsPerLitre.toFixed(1)}
+      </Text>
     </Row>
   );
 }
@@ -95,5 +100,5 @@ const useStyles = createStyles(({ colors }) => ({
   plot: { flex: 2, alignSelf: 'stretch', justifyContent: 'center' },
   bar: { height: 10, borderRadius: radii.pill, backgroundColor: colors.inputBorder, opacity: 0.5 },
   highlightedBar: { backgroundColor: colors.primary, opacity: 1 },
-  averageLine: { position: 'absolute', top: 0, bottom: 0, width: 2, backgroundColor: colors.text },
+  averageLine: { position: 'absolute', top: 0, bottom: 0, width: 1.5, backgroundColor: colors.mutedText },
 }));

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/layout';
@@ -40,7 +40,7 @@ export function useScreenBodyStyle({ footer, isWide }: ScreenFrameProps): ViewSt
   return {
     ...getColumnStyle(isWide),
     flexGrow: 1,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.lg + (footer ? 0 : bottomInset),
   };
 }
@@ -63,6 +63,7 @@ export function ScreenFrame({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
       style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <View style={[columnStyle, styles.header]}>
@@ -82,6 +83,11 @@ export function ScreenFrame({
 
 const useStyles = createStyles((theme) => ({
   page: { flex: 1, backgroundColor: theme.colors.page },
-  header: { minHeight: sizes.header, justifyContent: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
-  footer: { gap: spacing.sm, paddingTop: spacing.sm },
+  header: { minHeight: sizes.header, justifyContent: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: theme.colors.border,
+  },
 }));

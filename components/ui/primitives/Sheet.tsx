@@ -48,7 +48,7 @@ export function Sheet({ isOpen, title, children, onClose }: SheetProps): ReactEl
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.scrim}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <View style={[styles.container, { marginTop: insets.top + spacing.lg }]}>
             <BottomSheet

@@ -55,6 +55,8 @@ export function TextField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.mutedText}
           secureTextEntry={secureTextEntry && !isRevealed}
+          // iOS scrolls a multiline input above the keyboard only if the input itself does not scroll.
+          scrollEnabled={!inputProps.multiline}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

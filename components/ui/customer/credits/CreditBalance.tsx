@@ -15,7 +15,7 @@ export function CreditBalance({ feeCredits }: { feeCredits: number }): ReactElem
             {formatCount(feeCredits, 'credit')}
           </Text>
           <Text variant="small" color="credit">
-            One credit covers the service fee on one fill.
+            Each covers one fill’s service fee.
           </Text>
         </Stack>
         <Icon name="ticket" size={40} color="credit" />
