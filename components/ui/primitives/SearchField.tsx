@@ -13,6 +13,7 @@ interface SearchFieldProps {
   label: string;
   placeholder?: string;
   value: string;
+  autoFocus?: boolean;
   onChangeText: (text: string) => void;
   onSubmit?: () => void;
 }
@@ -21,6 +22,7 @@ export function SearchField({
   label,
   placeholder,
   value,
+  autoFocus,
   onChangeText,
   onSubmit,
 }: SearchFieldProps): ReactElement {
@@ -40,6 +42,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        autoFocus={autoFocus}
         value={value}
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}

@@ -11,6 +11,7 @@ import { readProcessorAmounts } from '@/test/support/processorRecords';
 import {
   chooseLitres,
   chooseLocation,
+  chooseWindow,
   enterCard,
   getOrderStatus,
   getPlaceOrderButton,
@@ -93,7 +94,7 @@ test('the draft survives a declined card, and is placed with the next one', asyn
 test('the draft survives a restart', async ({ backend, openApp }) => {
   const page = await openOrderForm(openApp, await createScenario(backend));
   await chooseLitres(page, 30);
-  await page.getByRole('radiogroup', { name: 'Tomorrow' }).getByRole('radio', { name: '2–4 pm' }).click();
+  await chooseWindow(page, 'Tomorrow', '2–4 pm');
 
   await page.goto('/');
   await page.getByRole('button', { name: 'Order fuel' }).click();
@@ -137,7 +138,7 @@ test('an order on a quote that the server finds expired waits for a new confirma
 }) => {
   const page = await openOrderForm(openApp, await createScenario(backend));
   await expect(getPlaceOrderButton(page)).toContainText('208.0 c/L');
-  await page.getByRole('radiogroup', { name: 'Tomorrow' }).getByRole('radio', { name: '2–4 pm' }).click();
+  await chooseWindow(page, 'Tomorrow', '2–4 pm');
   backend.clock.advance(31 * MINUTE_MS);
   await setStationPrices(backend, LOWER_PRICES);
 
@@ -176,7 +177,7 @@ test('a returning customer orders for another car at a chosen time in four taps'
 
   await page.getByRole('button', { name: 'Order fuel' }).click();
   await page.getByRole('radio', { name: 'UTE44' }).click();
-  await page.getByRole('radiogroup', { name: 'Tomorrow' }).getByRole('radio', { name: '2–4 pm' }).click();
+  await chooseWindow(page, 'Tomorrow', '2–4 pm');
   await submitOrder(page);
 
   expect(await backend.listDocuments('orders', { status: 'scheduled' })).toMatchObject([

@@ -43,6 +43,10 @@ export async function chooseLocation(page: Page, carParkName: string) {
   await page.getByRole('button', { name: 'Use this spot' }).click();
 }
 
+export async function chooseWindow(page: Page, dayLabel: string, windowLabel: string) {
+  await page.getByRole('radiogroup', { name: dayLabel }).getByRole('radio', { name: windowLabel }).click();
+}
+
 export async function chooseLitres(page: Page, presetLitres: number) {
   await page.getByRole('radio', { name: 'Set litres' }).click();
   await page.getByRole('radio', { name: `${presetLitres} L` }).click();

@@ -13,9 +13,15 @@ const carParks = [
   buildCarPark({ id: 'car-park-2', name: 'Acme Tower', type: 'workplace', companyName: 'Acme' }),
 ];
 
+const deniedLocation = {
+  hasPermission: async () => false,
+  requestPosition: async () => ({ status: 'denied' }),
+};
+
 function renderOrderForm({ operations = {}, ...options } = {}) {
   return renderApp({
     path: 'order',
+    services: { location: deniedLocation },
     user: buildUser({ cards: [CARD], defaultPaymentMethodId: CARD.id }),
     documents: { cars: [buildCar()] },
     operations: {
@@ -91,8 +97,7 @@ test('without a card provider the form says that payments are unavailable', asyn
 });
 
 test('with location denied, a car park is found by name', async () => {
-  const location = { hasPermission: async () => false, requestPosition: async () => ({ status: 'denied' }) };
-  await renderOrderForm({ path: 'order/location', services: { location } });
+  await renderOrderForm({ path: 'order/location' });
   await pressControl('Show nearest first');
   await screen.findByText(/Location is off/);
 
