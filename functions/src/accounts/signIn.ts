@@ -6,7 +6,13 @@ import type { User } from '@/domain/model/user';
 import { getReference, readDocument, readDocuments } from '../core/firestore';
 import type { Services } from '../core/services';
 import { queryUserMail } from '../mail/mailQueue';
-import { deleteAuthAccount, findAuthAccount, hasPassword, revokeCredentials } from './authAccounts';
+import {
+  deleteAuthAccount,
+  findAuthAccount,
+  hasPassword,
+  restoreAddress,
+  revokeCredentials,
+} from './authAccounts';
 import { getDeletionReference } from './deletion';
 import { buildNewUser, createSignInRefusal } from './profile';
 import { promoteOwner, syncRoleClaim } from './roles';
@@ -52,12 +58,25 @@ async function saveProvenAddress(
   });
 }
 
-/** Null when `email` has no account, or only one whose deletion was interrupted. */
-async function findActiveAccount({ db, auth }: Services, email: string): Promise<UserRecord | null> {
+/** The account that a code for `email` signs in to. Null means that the address is free for a new one. */
+async function resolveAccount({ db, auth }: Services, email: string): Promise<UserRecord | null> {
   const account = await findAuthAccount(auth, { email });
-  if (!account || !(await readDocument(getDeletionReference(db, account.uid)))) return account;
-  await deleteAuthAccount(auth, account.uid);
-  return null;
+  if (!account) return null;
+  const [profile, deletion] = await readDocuments(db, [
+    getReference(db, 'users', account.uid),
+    getDeletionReference(db, account.uid),
+  ]);
+  if (deletion) {
+    await deleteAuthAccount(auth, account.uid);
+    return null;
+  }
+  // The Auth SDK lets a confirmed account take any address. Handing that account over would be unsafe,
+  // because its holder may have kept a custom token, which cannot be revoked.
+  if (profile?.emailVerified && profile.email !== email) {
+    await restoreAddress(auth, account.uid, profile.email);
+    return null;
+  }
+  return account;
 }
 
 export async function signInWithCode(
@@ -67,12 +86,12 @@ export async function signInWithCode(
 ): Promise<OperationResult<'verifySignInCode'>> {
   const { db, auth } = services;
   await consumeCode(services, email, code);
-  const existingAccount = await findActiveAccount(services, email);
+  const existingAccount = await resolveAccount(services, email);
   const { uid } = existingAccount ?? (await auth.createUser({ email, emailVerified: true }));
 
-  // Anyone can sign up with, or change their account to, another person's address.
+  // Anyone can sign up with another person's address and a password.
   const profile = await readDocument(getReference(db, 'users', uid));
-  const isUnproven = existingAccount !== null && !(profile?.emailVerified && profile.email === email);
+  const isUnproven = existingAccount !== null && !profile?.emailVerified;
   const revocation = isUnproven
     ? { tokensValidAfter: await revokeCredentials(auth, uid, email), pushTokens: [] }
     : {};

@@ -7,7 +7,6 @@ import { setUpBackend } from '../../support/backend';
 import { registerWorkplace } from '../../support/companyFixtures';
 import { dumpDatabase } from '../../support/databaseDump';
 import {
-  buildCompletion,
   buildOrderInput,
   completeOrder,
   createArrivedOrder,
