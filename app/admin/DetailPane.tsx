@@ -36,13 +36,18 @@ export function useDetailSelection(): DetailSelection {
     : { selectedTarget: null, openDetail: navigateToDetail };
 }
 
+interface DetailPaneProps {
+  target: DetailTarget | null;
+  hidesAttention?: boolean;
+}
+
 /** Keyed by id, so that each record opens scrolled to its top. */
-export function DetailPane({ target }: { target: DetailTarget | null }): ReactElement {
+export function DetailPane({ target, hidesAttention }: DetailPaneProps): ReactElement {
   if (!target) return <EmptyPane />;
   const { type, id } = target;
   switch (type) {
     case 'order':
-      return <OrderDetail key={id} orderId={id} isPane />;
+      return <OrderDetail key={id} orderId={id} isPane hidesAttention={hidesAttention} />;
     case 'customer':
       return <CustomerDetail key={id} userId={id} isPane />;
     case 'company':

@@ -69,7 +69,7 @@ test('on a wide screen, the order beside the list shows approved extra litres be
   });
 
   await page.getByRole('button', { name: '50 L against a limit of 40 L' }).click();
-  await page.getByRole('button', { name: 'Approve', exact: true }).first().click();
+  await page.getByRole('button', { name: 'Approve', exact: true }).click();
   await confirmStaffAction(page, 'Charge $20.80');
 
   await expectAllClear(page);
@@ -108,6 +108,21 @@ test('an overdue order is cancelled with a reason for the customer', async ({ ba
     status: 'cancelled',
     failReason: 'Car park closed',
   });
+});
+
+test('an order that no shift can take is assigned by hand', async ({ backend, openApp }) => {
+  const scenario = await createScenario(backend);
+  const order = await placeOrder(scenario);
+  backend.clock.set(order.windowStart);
+  await backend.runSchedule('dispatch');
+  const page = await openApp({ user: scenario.admin, path: '/attention' });
+
+  await getItemCard(page, 'Can’t be planned').getByRole('button', { name: 'Assign', exact: true }).click();
+  await page.getByRole('radio', { name: 'Sam Okafor' }).click();
+  await confirmStaffAction(page, 'Assign to Sam');
+
+  await expectAllClear(page);
+  expect(await backend.readDocument('orders', order.id)).toMatchObject({ driverId: scenario.driver.id });
 });
 
 test('a problem report is closed by a reply', async ({ backend, openApp }) => {

@@ -54,7 +54,7 @@ test('reports show the period’s figures and the waitlist, and export a matchin
   backend,
   openApp,
 }) => {
-  backend.clock.set(Date.now() - 3 * DAY_MS);
+  backend.clock.set(Date.now() - 10 * DAY_MS);
   const scenario = await createScenario(backend);
   await deliverOrder(scenario);
   const failure = { failureType: 'noAccess', reason: 'Gate closed' };
@@ -66,6 +66,10 @@ test('reports show the period’s figures and the waitlist, and export a matchin
   await backend.call(scenario.customer, 'joinWaitlist', { city: 'Perth' });
   await backend.runSchedule('sweep');
   const page = await openApp({ user: scenario.admin, path: '/reports' });
+
+  await expect(page.getByText('No finished orders')).toBeVisible();
+  await page.getByRole('button', { name: 'Period, Last 7 days' }).click();
+  await page.getByText('Last 30 days').click();
 
   const expectedFigures = {
     Fills: '1 fill',

@@ -7,7 +7,7 @@ export function CompanyDecisionButtons({ companyId }: { companyId: string }): Re
     <>
       <StaffActionButton
         label="Approve"
-        isRecommended
+        variant="secondary"
         operation="approveCompany"
         initialValues={{ companyId }}
         title="Approve this workplace?"

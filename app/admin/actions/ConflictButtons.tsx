@@ -27,7 +27,7 @@ export function ConflictButtons({
         <StaffActionButton
           key="accept"
           label="Accept"
-          isRecommended
+          variant="secondary"
           operation="resolveConflict"
           initialValues={{ conflictId, decision: 'accept' }}
           title={`Accept ${litres} as the delivery?`}

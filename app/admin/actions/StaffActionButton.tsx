@@ -9,14 +9,14 @@ import { StaffActionSheet, type StaffActionProps } from './StaffActionSheet';
 interface StaffActionButtonProps<Name extends OperationName> extends StaffActionProps<Name> {
   label: string;
   icon?: IconName;
-  /** Highlights the usual choice among several. */
-  isRecommended?: boolean;
+  /** `secondary` highlights the usual choice among several. `primary` is a screen's full-size button. */
+  variant?: 'primary' | 'secondary' | 'outline';
 }
 
 export function StaffActionButton<Name extends OperationName>({
   label,
   icon,
-  isRecommended,
+  variant = 'outline',
   initialValues,
   ...actionProps
 }: StaffActionButtonProps<Name>): ReactElement {
@@ -28,8 +28,8 @@ export function StaffActionButton<Name extends OperationName>({
       <Button
         label={label}
         icon={icon}
-        size="small"
-        variant={isRecommended ? 'secondary' : 'outline'}
+        size={variant === 'primary' ? 'medium' : 'small'}
+        variant={variant}
         onPress={() => setIsOpen(true)}
       />
       <StaffActionSheet

@@ -26,7 +26,7 @@ export function ResolveStoreRefundButton({ purchaseId }: { purchaseId: string })
   return (
     <StaffActionButton
       label="Mark reviewed"
-      isRecommended
+      variant="secondary"
       operation="resolveStoreRefund"
       initialValues={{ purchaseId }}
       title="Finished with this refund?"

@@ -37,7 +37,7 @@ export function ClearFlagButton({ order, flag }: { order: Order; flag: ReviewFla
   return (
     <StaffActionButton
       label="Mark reviewed"
-      isRecommended
+      variant="secondary"
       operation="clearOrderFlag"
       initialValues={{ orderId: order.id, flag }}
       title="Is this fill in order?"
@@ -53,7 +53,7 @@ export function ReplyButton({ order }: { order: Order }): ReactElement {
   return (
     <StaffActionButton
       label="Reply"
-      isRecommended
+      variant="secondary"
       operation="resolveProblem"
       initialValues={{ orderId: order.id, resolution: '' }}
       title="Reply to the customer"

@@ -12,7 +12,7 @@ export function OwingButtons({ order }: { order: Order }): ReactElement {
     <>
       <StaffActionButton
         label="Retry card"
-        isRecommended
+        variant="secondary"
         operation="retryPayment"
         initialValues={{ orderId: order.id }}
         title={`Try for ${owingAmount} again?`}
@@ -41,7 +41,7 @@ export function RetryRefundButton({ order }: { order: Order }): ReactElement {
   return (
     <StaffActionButton
       label="Retry refund"
-      isRecommended
+      variant="secondary"
       operation="retryPayment"
       initialValues={{ orderId: order.id }}
       title="Send the refund again?"
@@ -60,7 +60,7 @@ export function ExcessLitresButtons({ order }: { order: Order }): ReactElement {
     <>
       <StaffActionButton
         label="Approve"
-        isRecommended
+        variant="secondary"
         operation="resolveExcessLitres"
         initialValues={{ orderId: order.id, decision: 'approve' }}
         title="Charge for the extra litres?"

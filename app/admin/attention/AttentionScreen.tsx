@@ -58,7 +58,7 @@ export function AttentionScreen(): ReactElement {
           onEndReached={items.loadMore}
         />
       }
-      secondary={<DetailPane target={selectedTarget} />}
+      secondary={<DetailPane target={selectedTarget} hidesAttention />}
     />
   );
 }

@@ -4,21 +4,40 @@ import { AuditEntryRow } from '@/components/ui/admin/AuditEntryRow';
 import { formatDeviceDateTime } from '@/components/ui/admin/formatDeviceDateTime';
 import { ListScreen, TwoPane } from '@/components/ui/primitives';
 import type { AuditEntry } from '@/domain/model/admin';
-import { useAuditLog } from '@/hooks/useAdminRecords';
+import { useAdminDocument, useAuditLog } from '@/hooks/useAdminRecords';
 import { useNow } from '@/hooks/useNow';
 
-import { DetailPane, useDetailSelection } from '../DetailPane';
+import { DetailPane, useDetailSelection, type DetailTarget } from '../DetailPane';
+
+function getSubjectTarget({ orderId, subjectUserId }: AuditEntry): DetailTarget | null {
+  if (orderId) return { type: 'order', id: orderId };
+  return subjectUserId ? { type: 'customer', id: subjectUserId } : null;
+}
+
+function LogRow({
+  entry,
+  onOpen,
+}: {
+  entry: AuditEntry;
+  onOpen: (target: DetailTarget) => void;
+}): ReactElement {
+  const now = useNow();
+  const target = getSubjectTarget(entry);
+  const { data: order } = useAdminDocument('orders', entry.orderId);
+  const { data: user } = useAdminDocument('users', target?.type === 'customer' ? target.id : null);
+  return (
+    <AuditEntryRow
+      entry={entry}
+      subjectLabel={order ? `Order ${order.reference}` : user?.email}
+      timeLabel={formatDeviceDateTime(entry.createdAt, now)}
+      onPress={target ? () => onOpen(target) : undefined}
+    />
+  );
+}
 
 export function AuditLogScreen(): ReactElement {
-  const now = useNow();
   const entries = useAuditLog();
   const { selectedTarget, openDetail } = useDetailSelection();
-
-  function createSubjectLink({ orderId, subjectUserId }: AuditEntry): (() => void) | undefined {
-    if (orderId) return () => openDetail({ type: 'order', id: orderId });
-    return subjectUserId ? () => openDetail({ type: 'customer', id: subjectUserId }) : undefined;
-  }
-
   return (
     <TwoPane
       primary={
@@ -27,13 +46,7 @@ export function AuditLogScreen(): ReactElement {
           query={entries}
           hasDividers
           getKey={(entry) => entry.id}
-          renderItem={(entry) => (
-            <AuditEntryRow
-              entry={entry}
-              timeLabel={formatDeviceDateTime(entry.createdAt, now)}
-              onPress={createSubjectLink(entry)}
-            />
-          )}
+          renderItem={(entry) => <LogRow entry={entry} onOpen={openDetail} />}
           empty={{
             icon: 'reader-outline',
             title: 'No staff actions yet',

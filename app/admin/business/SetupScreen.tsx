@@ -19,26 +19,31 @@ import { findLaunchingArea, listLaunchSteps } from './launchSteps';
 
 export function SetupScreen(): ReactElement {
   const navigation = useAdminNavigation();
+  const checklistQuery = useLaunchChecklist();
+  const checklist = checklistQuery.data;
+  const steps = checklist ? listLaunchSteps(checklist, navigation) : [];
+  const hasStepsToDo = steps.some((step) => !step.isDone);
+
   return (
     <Screen title="Setup" action={<SearchButton />} isWide>
-      <QueryView query={useLaunchChecklist()} skeleton={<SkeletonList rowCount={1} />}>
-        {(checklist) => (
-          <>
-            {!checklist.hasPaymentProvider && (
-              <Banner
-                tone="warning"
-                title="No payment provider"
-                message="Customers can’t order until a developer connects one to the server."
-              />
-            )}
-            <LaunchChecklistCard
-              title={`Launch ${findLaunchingArea(checklist)?.city ?? 'your first city'}`}
-              steps={listLaunchSteps(checklist, navigation)}
-            />
-          </>
-        )}
-      </QueryView>
+      <QueryView query={checklistQuery} skeleton={<SkeletonList rowCount={1} />} />
+      {checklist?.hasPaymentProvider === false && (
+        <Banner
+          tone="warning"
+          title="No payment provider"
+          message="Customers can’t order until a developer connects one to the server."
+        />
+      )}
+      {checklist && !hasStepsToDo && (
+        <Banner tone="success" title="Launch checklist complete" message="Every city is set up and open." />
+      )}
       <Columns>
+        {checklist && hasStepsToDo && (
+          <LaunchChecklistCard
+            title={`Launch ${findLaunchingArea(checklist)?.city ?? 'your first city'}`}
+            steps={steps}
+          />
+        )}
         <Section title="Service">
           <ListGroup>
             <ListRow

@@ -3,21 +3,13 @@ import { useState, type ReactElement } from 'react';
 
 import { RoleFields } from '@/components/ui/admin/RoleFields';
 import { FormTextField } from '@/components/ui/forms';
-import {
-  Avatar,
-  Button,
-  ListGroup,
-  ListRow,
-  QueryView,
-  Screen,
-  Section,
-  Text,
-} from '@/components/ui/primitives';
+import { Avatar, ListGroup, ListRow, QueryView, Screen, Section, Text } from '@/components/ui/primitives';
 import type { ServiceArea } from '@/domain/model/serviceArea';
 import type { Role, User } from '@/domain/model/user';
 import { useStaff } from '@/hooks/useAdminRecords';
 import { useServiceAreas } from '@/hooks/useServiceAreas';
 
+import { StaffActionButton } from '../actions/StaffActionButton';
 import { StaffActionSheet } from '../actions/StaffActionSheet';
 
 const SECTIONS: { role: Role; title: string }[] = [
@@ -31,10 +23,31 @@ function describeMember({ email, role, serviceAreaIds }: User, areas: ServiceAre
   return `${cities.join(', ') || 'No city'} · ${email}`;
 }
 
+function AddStaffButton({ areas }: { areas: ServiceArea[] }): ReactElement {
+  const defaultAreaIds = areas.length === 1 ? areas.map((area) => area.id) : [];
+  return (
+    <StaffActionButton
+      label="Add staff"
+      icon="person-add-outline"
+      variant="primary"
+      operation="setUserRole"
+      initialValues={{ email: '', role: 'driver', serviceAreaIds: defaultAreaIds }}
+      title="Add staff"
+      message="They need a Brimful account with a confirmed email first."
+      confirmLabel="Add to staff"
+      successMessage="Added to staff"
+      reasonField={{ suggestions: ['New starter'] }}
+    >
+      <FormTextField name="email" label="Email" inputMode="email" autoCapitalize="none" autoCorrect={false} />
+      <RoleFields areas={areas} canRemove={false} />
+    </StaffActionButton>
+  );
+}
+
 export function StaffScreen(): ReactElement {
   const staffQuery = useStaff();
-  const areas = useServiceAreas().data ?? [];
-  const [isAdding, setIsAdding] = useState(false);
+  const areasQuery = useServiceAreas();
+  const areas = areasQuery.data ?? [];
   const [editedMember, setEditedMember] = useState<User | null>(null);
 
   function renderMembers(members: User[]): ReactElement {
@@ -55,10 +68,7 @@ export function StaffScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      title="Staff"
-      footer={<Button label="Add staff" icon="person-add-outline" onPress={() => setIsAdding(true)} />}
-    >
+    <Screen title="Staff" footer={areasQuery.data && <AddStaffButton areas={areas} />}>
       <QueryView query={staffQuery}>
         {(staff) =>
           SECTIONS.map(({ role, title }) => (
@@ -68,32 +78,6 @@ export function StaffScreen(): ReactElement {
           ))
         }
       </QueryView>
-      {isAdding && (
-        <StaffActionSheet
-          isOpen
-          operation="setUserRole"
-          initialValues={{
-            email: '',
-            role: 'driver',
-            serviceAreaIds: areas.length === 1 ? areas.map((area) => area.id) : [],
-          }}
-          title="Add staff"
-          message="They need a Brimful account with a confirmed email first."
-          confirmLabel="Add to staff"
-          successMessage="Added to staff"
-          reasonField={{ suggestions: ['New starter'] }}
-          onClose={() => setIsAdding(false)}
-        >
-          <FormTextField
-            name="email"
-            label="Email"
-            inputMode="email"
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-          <RoleFields areas={areas} canRemove={false} />
-        </StaffActionSheet>
-      )}
       {editedMember && (
         <StaffActionSheet
           isOpen

@@ -41,7 +41,7 @@ export function listLaunchSteps(checklist: LaunchChecklist, navigation: AdminNav
     },
     {
       title: 'Check the price feed',
-      subtitle: 'Quotes need station prices under a day old',
+      subtitle: 'Quotes need today’s station prices',
       isDone: checklist.hasCurrentFeed,
       onPress: () => navigation.navigate('FeedHealth'),
     },

@@ -37,7 +37,7 @@ function OrderActions({ order }: { order: Order }): ReactElement | null {
   );
 }
 
-function OrderContent({ order }: { order: Order }): ReactElement {
+function OrderContent({ order, hidesAttention }: { order: Order; hidesAttention?: boolean }): ReactElement {
   const now = useNow();
   return (
     <Columns>
@@ -45,7 +45,7 @@ function OrderContent({ order }: { order: Order }): ReactElement {
         <OrderSummaryCard order={order} now={now}>
           <OrderActions order={order} />
         </OrderSummaryCard>
-        <AttentionSection order={order} now={now} />
+        {!hidesAttention && <AttentionSection order={order} now={now} />}
         <ConflictSection order={order} now={now} />
         {order.problem?.resolution ? (
           <Section title="Problem report">
@@ -55,6 +55,11 @@ function OrderContent({ order }: { order: Order }): ReactElement {
             </Card>
           </Section>
         ) : null}
+        <OrderReceipt order={order} />
+        <PaymentSection order={order} now={now} />
+        <InvoiceSection order={order} now={now} />
+      </>
+      <>
         <PeopleSection order={order} />
         <Section title="Timeline">
           <Card>
@@ -62,21 +67,23 @@ function OrderContent({ order }: { order: Order }): ReactElement {
           </Card>
         </Section>
         {order.photoUrl !== null && <DeliveryPhoto photoPath={order.photoUrl} />}
-        <AuditSection order={order} now={now} />
-      </>
-      <>
-        <OrderReceipt order={order} />
-        <PaymentSection order={order} now={now} />
-        <InvoiceSection order={order} now={now} />
         <Section title="Price evidence">
           <PriceEvidenceTabs order={order} now={now} />
         </Section>
+        <AuditSection order={order} now={now} />
       </>
     </Columns>
   );
 }
 
-export function OrderDetail({ orderId, isPane }: { orderId: string; isPane?: boolean }): ReactElement {
+interface OrderDetailProps {
+  orderId: string;
+  isPane?: boolean;
+  /** For a pane beside the attention list, which already shows the order's items. */
+  hidesAttention?: boolean;
+}
+
+export function OrderDetail({ orderId, isPane, hidesAttention }: OrderDetailProps): ReactElement {
   const orderQuery = useAdminDocument('orders', orderId);
   return (
     <DetailScreen title={orderQuery.data ? `Order ${orderQuery.data.reference}` : 'Order'} isPane={isPane}>
@@ -88,7 +95,7 @@ export function OrderDetail({ orderId, isPane }: { orderId: string; isPane?: boo
           message: 'Search for it by plate, email or reference.',
         }}
       >
-        {(order) => <OrderContent key={order.id} order={order} />}
+        {(order) => <OrderContent key={order.id} order={order} hidesAttention={hidesAttention} />}
       </QueryView>
     </DetailScreen>
   );

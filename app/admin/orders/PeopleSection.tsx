@@ -15,7 +15,7 @@ function PersonRow({ userId, roleLabel }: { userId: string; roleLabel: string })
     <ListRow
       leading={<Avatar name={user?.name ?? ''} />}
       title={user?.name || roleLabel}
-      subtitle={user && `${roleLabel} · ${user.email}`}
+      subtitle={user?.name ? roleLabel : undefined}
       onPress={() => navigation.navigate('Customer', { userId })}
     />
   );

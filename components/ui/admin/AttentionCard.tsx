@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Card, Icon, IconTile, Row, Stack, Text, Touchable, type IconName } from '@/components/ui/primitives';
-import type { Tone } from '@/constants/theme';
+import { createStyles, type Tone } from '@/constants/theme';
 import type { AttentionItem, AttentionKind } from '@/domain/model/admin';
 
 import { formatDeviceDateTime } from './formatDeviceDateTime';
@@ -34,6 +34,7 @@ interface AttentionCardProps {
 }
 
 export function AttentionCard({ item, now, isSelected, children, onOpen }: AttentionCardProps): ReactElement {
+  const styles = useStyles();
   const { label, icon, tone } = APPEARANCES[item.kind];
   const summary = (
     <Row align="flex-start">
@@ -52,7 +53,7 @@ export function AttentionCard({ item, now, isSelected, children, onOpen }: Atten
     </Row>
   );
   return (
-    <Card accessibilityLabel={`${label}: ${item.title}`} isSelected={isSelected}>
+    <Card accessibilityLabel={`${label}: ${item.title}`} style={isSelected && styles.selected}>
       {onOpen ? <Touchable onPress={onOpen}>{summary}</Touchable> : summary}
       <Row gap="sm" wrap>
         {children}
@@ -60,3 +61,8 @@ export function AttentionCard({ item, now, isSelected, children, onOpen }: Atten
     </Card>
   );
 }
+
+// Card's own selected state is tinted, which would hide the tinted buttons on it.
+const useStyles = createStyles((theme) => ({
+  selected: { borderColor: theme.colors.primary, boxShadow: `0 0 0 1px ${theme.colors.primary}` },
+}));

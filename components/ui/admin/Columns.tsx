@@ -8,11 +8,15 @@ export function Columns({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <Row gap="lg" align="flex-start" wrap>
-      {Children.map(children, (child) => (
-        <Stack gap="lg" style={styles.column}>
-          {child}
-        </Stack>
-      ))}
+      {Children.map(
+        children,
+        (child) =>
+          child && (
+            <Stack gap="lg" style={styles.column}>
+              {child}
+            </Stack>
+          ),
+      )}
     </Row>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Banner, Icon, ListGroup, ListRow, ProgressBar, Section, Text } from '@/components/ui/primitives';
+import { Icon, ListGroup, ListRow, ProgressBar, Section, Text } from '@/components/ui/primitives';
 
 export interface LaunchStep {
   title: string;
@@ -11,11 +11,6 @@ export interface LaunchStep {
 
 export function LaunchChecklistCard({ title, steps }: { title: string; steps: LaunchStep[] }): ReactElement {
   const doneCount = steps.filter((step) => step.isDone).length;
-  if (doneCount === steps.length) {
-    return (
-      <Banner tone="success" title="Launch checklist complete" message="Every city is set up and open." />
-    );
-  }
   return (
     <Section title={title}>
       <ProgressBar label="Launch progress" fraction={doneCount / steps.length} />

@@ -36,11 +36,7 @@ export function RoleFields({ areas, canRemove }: RoleFieldsProps): ReactElement 
         options={canRemove ? [...ROLE_OPTIONS, REMOVAL_OPTION] : ROLE_OPTIONS}
       />
       {role === 'driver' && (
-        <Field
-          label="Drives in"
-          error={error}
-          hint={areaIds.length === 0 ? 'A driver needs a city to start a shift.' : undefined}
-        >
+        <Field label="Drives in" error={error}>
           <Stack gap="sm">
             {areas.map(({ id, city }) => (
               <ChoiceCard
