@@ -1,6 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { distance } from '@turf/distance';
 import type { MultiPolygon } from 'geojson';
+import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
 
 import type { Coordinates } from './model/carPark';
@@ -14,6 +15,11 @@ export interface Bounds {
   west: number;
   north: number;
   east: number;
+}
+
+/** To six decimal places, which is about 10 cm. */
+export function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
+  return { lat: round(lat, 6), lng: round(lng, 6) };
 }
 
 /** Great-circle distance. */
@@ -53,7 +59,7 @@ export function listOuterRings(boundary: MultiPolygon): Coordinates[][] {
 
 export function calculateCentre(boundary: MultiPolygon): Coordinates {
   const { south, west, north, east } = calculateBounds(listOuterRings(boundary).flat());
-  return { lat: (south + north) / 2, lng: (west + east) / 2 };
+  return roundCoordinates({ lat: (south + north) / 2, lng: (west + east) / 2 });
 }
 
 export function isInBoundary(point: Coordinates, boundary: MultiPolygon): boolean {

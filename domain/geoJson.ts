@@ -1,13 +1,12 @@
 import type { MultiPolygon, Position } from 'geojson';
-import round from 'lodash/round';
 
 import { formatCount } from './format';
+import { roundCoordinates } from './geo';
 import { Refusal } from './refusal';
 
 /** Keeps a service area's document, which every quote reads, under 250 KB. */
 export const MAX_BOUNDARY_POINTS = 10_000;
 
-const COORDINATE_DECIMALS = 6;
 const NO_POLYGON_MESSAGE = 'Use a GeoJSON Polygon or MultiPolygon, or a Feature that holds one.';
 
 function throwInvalidBoundary(message: string): never {
@@ -32,7 +31,8 @@ function parsePosition(value: unknown): Position {
   if (typeof lng !== 'number' || typeof lat !== 'number' || Math.abs(lng) > 180 || Math.abs(lat) > 90) {
     throwInvalidBoundary('Give each point in degrees with the longitude first, like [151.21, -33.87].');
   }
-  return [round(lng, COORDINATE_DECIMALS), round(lat, COORDINATE_DECIMALS)];
+  const rounded = roundCoordinates({ lat, lng });
+  return [rounded.lng, rounded.lat];
 }
 
 function parseRing(value: unknown): Position[] {

@@ -1,4 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
+import truncate from 'lodash/truncate';
 
 import { LIMITS } from '../limits';
 import { FUEL_GRADES, type FuelGrade } from '../model/fuel';
@@ -55,7 +56,7 @@ export function getStationIdentity(value: unknown): Pick<FeedRecord, 'stationId'
   const fields: Record<string, unknown> = Object(value);
   const stationId = toText(fields.stationId);
   const name = toText(fields.name) || `Station ${stationId || 'with no id'}`;
-  return { stationId, name: name.slice(0, LIMITS.textLength) };
+  return { stationId, name: truncate(name, { length: LIMITS.textLength }) };
 }
 
 /** Returns the record, the cause of its rejection, or null for a grade that is not sold. */

@@ -11,6 +11,7 @@ import {
   Row,
   Screen,
   StatTile,
+  Text,
 } from '@/components/ui/primitives';
 import { ImportResultLedger } from '@/components/ui/setup/ImportResultLedger';
 import { CarParkRowCard, CsvColumnGuide, RowErrorCard } from '@/components/ui/setup/ImportRows';
@@ -115,6 +116,9 @@ function CarParkImport({ areas }: { areas: ServiceArea[] }): ReactElement {
         />
       }
     >
+      <Text color="muted">
+        Save your spreadsheet as CSV, with one car park in each row. Each joins the city that it’s in.
+      </Text>
       <CsvColumnGuide />
     </Screen>
   );

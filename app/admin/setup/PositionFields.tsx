@@ -1,19 +1,17 @@
 import { getIn, setIn, useFormikContext } from 'formik';
 import type { MultiPolygon } from 'geojson';
-import round from 'lodash/round';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { FormTextField } from '@/components/ui/forms';
 import { Text } from '@/components/ui/primitives';
 import { FieldPair } from '@/components/ui/setup/FieldPair';
+import { roundCoordinates } from '@/domain/geo';
 import type { Coordinates } from '@/domain/model/carPark';
 import { optionalPositionField } from '@/domain/schemas/fields';
 
 import { AreaMap } from './AreaMap';
 
-/** About one metre. */
-const PIN_DECIMALS = 5;
 /** The decimal keypad on iOS has no minus sign. */
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
@@ -34,9 +32,10 @@ export function PositionFields({ namePrefix = '', hint, ...mapProps }: PositionF
     ? optionalPositionField.cast(typedPosition)
     : null;
 
-  function movePin({ lat, lng }: Coordinates): void {
-    const valuesWithLat = setIn(values, latName, String(round(lat, PIN_DECIMALS)));
-    void setValues(setIn(valuesWithLat, lngName, String(round(lng, PIN_DECIMALS))));
+  function movePin(point: Coordinates): void {
+    const { lat, lng } = roundCoordinates(point);
+    const valuesWithLat = setIn(values, latName, String(lat));
+    void setValues(setIn(valuesWithLat, lngName, String(lng)));
   }
 
   return (

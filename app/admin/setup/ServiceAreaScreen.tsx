@@ -83,7 +83,7 @@ function ServiceAreaForm({ area }: { area: ServiceArea | null }): ReactElement {
             <Section title="Depot">
               <PositionFields
                 namePrefix="dispatch.depot."
-                hint="Where drivers start their day. Tap the map to move the pin."
+                hint="Tap the map where drivers start their day."
                 boundaries={[boundary]}
               />
             </Section>

@@ -77,6 +77,6 @@ export function applyBoundary(values: ServiceAreaValues, boundary: MultiPolygon)
   const bounds = calculateBounds(listOuterRings(boundary).flat(), MAX_DEPOT_DISTANCE_KM);
   const depot = isInBounds(mapValues(values.dispatch.depot, parseDecimal), bounds)
     ? values.dispatch.depot
-    : mapValues(calculateCentre(boundary), (degrees) => degrees.toFixed(4));
+    : mapValues(calculateCentre(boundary), String);
   return { ...values, polygon: JSON.stringify(boundary), dispatch: { ...values.dispatch, depot } };
 }

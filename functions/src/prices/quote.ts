@@ -24,18 +24,16 @@ export async function getQuote(
   customer: User,
 ): Promise<QuoteOffer> {
   const { db, clock } = services;
-  const [{ carPark, area }] = await Promise.all([
-    readOrderableCarPark(db, carParkId),
+  const { carPark, area } = await readOrderableCarPark(db, carParkId);
+  const now = clock.now();
+  const [average, windows] = await Promise.all([
+    readAreaAverage(db, carPark, fuelGrade, now),
+    readWindowOptions(db, area, now),
     consumeRateLimit(services, {
       key: `quote:${customer.id}`,
       maxPerHour: LIMITS.quotesPerHour,
       message: 'You’ve checked prices many times in the last hour. Try again later.',
     }),
-  ]);
-  const now = clock.now();
-  const [average, windows] = await Promise.all([
-    readAreaAverage(db, carPark, fuelGrade, now),
-    readWindowOptions(db, area, now),
   ]);
   const price = calculateQuotedPrice({ ...average, listCentsPerLitre: area.listPrices[fuelGrade] }, now);
   if (!price) throw new Refusal('priceUnavailable', PRICE_UNAVAILABLE_MESSAGE);
