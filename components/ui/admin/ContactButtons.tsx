@@ -1,22 +1,16 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
-import { Button, showToast } from '@/components/ui/primitives';
-import { formatMobile } from '@/domain/format';
-
-function openContactUrl(url: string, failureMessage: string): void {
-  Linking.openURL(url).catch(() => showToast(failureMessage, 'error'));
-}
+import { openExternalUrl } from '@/components/ui/openExternalUrl';
+import { Button } from '@/components/ui/primitives';
 
 export function CallButton({ mobile, label = 'Call' }: { mobile: string; label?: string }): ReactElement {
-  const failureMessage = `This device can’t make calls. The number is ${formatMobile(mobile)}.`;
   return (
     <Button
       label={label}
       icon="call-outline"
       variant="outline"
       size="small"
-      onPress={() => openContactUrl(`tel:${mobile}`, failureMessage)}
+      onPress={() => openExternalUrl(`tel:${mobile}`)}
     />
   );
 }
@@ -30,7 +24,7 @@ export function EmailButton({ email }: { email: string }): ReactElement {
       icon="mail-outline"
       variant="outline"
       size="small"
-      onPress={() => openContactUrl(url, 'This device has no mail app.')}
+      onPress={() => openExternalUrl(url)}
     />
   );
 }
