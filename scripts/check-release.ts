@@ -7,7 +7,7 @@ import { checkFunctionsBuild } from './release/checkFunctionsBuild';
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'brimful-release-'));
 try {
   checkFunctionsBuild(temporaryDirectory);
-  checkAppExport(temporaryDirectory);
+  checkAppExport();
 } finally {
   rmSync(temporaryDirectory, { recursive: true, force: true });
 }

@@ -17,8 +17,8 @@ interface PlatformFiles {
 }
 
 /** Exports the production entry point for iOS and Android, and checks the content and size. */
-export function checkAppExport(temporaryDirectory: string): void {
-  const { ios, android } = exportApp(temporaryDirectory);
+export function checkAppExport(): void {
+  const { ios, android } = exportApp();
   assertNoDevSources('iOS', path.join(OUTPUT_DIRECTORY, `${ios.bundle}.map`));
   assertNoDevSources('Android', path.join(OUTPUT_DIRECTORY, `${android.bundle}.map`));
 
@@ -32,11 +32,10 @@ export function checkAppExport(temporaryDirectory: string): void {
   console.log(`ok Android: ${summary}, within ${MAX_ANDROID_MEGABYTES} MB`);
 }
 
-function exportApp(temporaryDirectory: string): Record<'ios' | 'android', PlatformFiles> {
+function exportApp(): Record<'ios' | 'android', PlatformFiles> {
   const placeholderSettings = mapValues(parseEnv(readFileSync('.env.example', 'utf8')), () => 'placeholder');
   execFileSync('expo', ['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
-    // Metro caches inlined settings under TMPDIR. A private one keeps the placeholders out of real builds.
-    env: { ...process.env, ...placeholderSettings, EXPO_OFFLINE: '1', TMPDIR: temporaryDirectory },
+    env: { ...process.env, ...placeholderSettings, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, 'metadata.json'), 'utf8')).fileMetadata;
