@@ -8,13 +8,13 @@ import { startProcess } from './processes';
 const NOTABLE_LINE_PATTERN = /Bundled|failed|error|unable|WARN /i;
 
 /** Starts Metro for the dev entry point, and waits until the web bundle is built. */
-export async function startAppServer(port: number, isLan: boolean): Promise<void> {
+export async function startAppServer(port: number, lanAddress: string | undefined): Promise<void> {
   await startProcess({
     name: 'Expo',
     command: 'expo',
-    args: ['start', '--port', String(port), isLan ? '--lan' : '--localhost'],
+    args: ['start', '--port', String(port), lanAddress ? '--lan' : '--localhost'],
     cwd: DEV_DIRECTORY,
-    env: getExpoEnvironment(isLan),
+    env: { ...getExpoEnvironment(), REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress },
     readyPattern: /Waiting on http/,
     onLine: (line) => {
       if (NOTABLE_LINE_PATTERN.test(line)) console.log(`[app] ${line}`);

@@ -28,12 +28,12 @@ runMain(async () => {
   const ports = getPorts('dev');
   assertEmulatorPrerequisites();
   await assertPortsFree(Object.values(ports));
-  const lanAddress = values.lan ? findLanAddress() : null;
+  const lanAddress = values.lan ? findLanAddress() : undefined;
 
   console.log('Starting the emulators and bundling the app. The first start takes a minute or two.');
   const [services] = await Promise.all([
     startSeededBackend(values.lan),
-    startAppServer(ports.app, values.lan),
+    startAppServer(ports.app, lanAddress),
   ]);
   console.log(formatReadyMessage(ports, lanAddress));
   return runSchedules(services);

@@ -1,13 +1,13 @@
 import path from 'node:path';
 
-/** Returns the variables that keep the Expo CLI offline and, unless `isLan`, off the local network. */
-export function getExpoEnvironment(isLan: boolean): Record<string, string | undefined> {
+/** Returns the variables that keep the Expo CLI from contacting any other host. */
+export function getExpoEnvironment(): Record<string, string | undefined> {
   const preloadPath = path.join(__dirname, 'hideNetworkInterfaces.cjs');
   return {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_UNSTABLE_HEADLESS: '1',
-    NODE_OPTIONS: isLan ? undefined : `--require ${JSON.stringify(preloadPath)}`,
+    NODE_OPTIONS: `--require ${JSON.stringify(preloadPath)}`,
     // With CI set, Metro does not watch for changes.
     CI: undefined,
   };

@@ -2,7 +2,7 @@ import { TEST_CARDS } from '../testCards';
 import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
 import { getLocalUrl, type Ports } from './ports';
 
-export function formatReadyMessage(ports: Ports, lanAddress: string | null): string {
+export function formatReadyMessage(ports: Ports, lanAddress: string | undefined): string {
   return [
     '',
     `Brimful is ready at http://localhost:${ports.app}`,

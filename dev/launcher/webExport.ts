@@ -29,7 +29,7 @@ export async function exportWebApp(): Promise<void> {
     command: 'expo',
     args: ['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY],
     cwd: DEV_DIRECTORY,
-    env: getExpoEnvironment(false),
+    env: getExpoEnvironment(),
     isQuiet: true,
   });
   if (exitCode !== 0) throw new LaunchError('The web export failed: fix the error above.');
