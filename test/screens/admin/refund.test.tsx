@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildDeliveredOrder } from '../support/documentBuilders';
-import { buildUser, renderApp } from '../support/renderApp';
+import { buildDeliveredOrder } from '@/test/support/documentBuilders';
+import { buildUser, renderApp } from '@/test/support/renderApp';
+
+jest.mock('expo-crypto', () => require('node:crypto'));
 
 function renderOrder(refundOrder) {
   return renderApp({
@@ -20,7 +22,7 @@ async function submitRefund(amount: string) {
 }
 
 function waitForSheetToClose() {
-  return waitFor(() => expect(screen.queryByLabelText('Amount in dollars')).toBeNull());
+  return waitFor(() => expect(screen.queryByLabelText('Amount in dollars')).not.toBeOnTheScreen());
 }
 
 function listRequestIds(refundOrder) {

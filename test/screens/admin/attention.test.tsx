@@ -2,8 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { AttentionKind } from '@/domain/model/admin';
 
-import { buildDeliveredOrder, buildOrder, buildQuote } from '../support/documentBuilders';
-import { buildUser, renderApp } from '../support/renderApp';
+import { buildDeliveredOrder, buildOrder, buildQuote } from '@/test/support/documentBuilders';
+import { buildUser, renderApp } from '@/test/support/renderApp';
+
+jest.mock('expo-crypto', () => require('node:crypto'));
 
 const CONFLICT = { id: 'subject-1', driverName: 'Sam Okafor', deliveredLitres: 38.5, price: buildQuote() };
 
@@ -80,7 +82,7 @@ test.each([
     expectedInput: { companyId: 'subject-1' },
   },
 ])(
-  '$buttonLabel on a $kind item calls $operation with the reason',
+  '$kind: $buttonLabel calls $operation with the reason',
   async ({ kind, order, buttonLabel, confirmLabel, operation, expectedInput }) => {
     const handler = jest.fn();
     await renderAttentionItem(kind, order, { [operation]: handler });
@@ -89,7 +91,7 @@ test.each([
     fireEvent.changeText(screen.getByLabelText('Reason'), ' Checked ');
     await pressButton(confirmLabel);
 
-    await waitFor(() => expect(screen.queryByLabelText('Reason')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Reason')).not.toBeOnTheScreen());
     expect(handler.mock.calls).toEqual([[{ ...expectedInput, reason: 'Checked' }]]);
   },
 );
