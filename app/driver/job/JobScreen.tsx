@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import { CarIdentity, JobLocation, JobStatusBadge } from '@/components/ui/driver';
-import { Row, Screen, showToast, Text } from '@/components/ui/primitives';
+import { openExternalUrl } from '@/components/ui/openExternalUrl';
+import { Row, Screen, Text } from '@/components/ui/primitives';
 import { formatSpot } from '@/domain/format';
 import { isOpenJob, type DriverJob } from '@/domain/jobs/driverJob';
 import { formatWindow } from '@/domain/time';
@@ -14,10 +14,6 @@ import { JobActions } from './JobActions';
 import { JobLoader } from './JobLoader';
 import { JobOutcome } from './JobOutcome';
 import { EndJobActions } from './EndJobActions';
-
-function openUrl(url: string): void {
-  Linking.openURL(url).catch(() => showToast('This phone has no app for that.', 'error'));
-}
 
 function JobDetail({ job, isOnSite }: { job: DriverJob; isOnSite: boolean }): ReactElement {
   const header = useOutboxHeader();
@@ -39,7 +35,7 @@ function JobDetail({ job, isOnSite }: { job: DriverJob; isOnSite: boolean }): Re
       </Row>
       {!isOpen && <JobOutcome job={job} now={now} />}
       <CarIdentity job={job} />
-      <JobLocation job={job} onOpenUrl={openUrl} />
+      <JobLocation job={job} onOpenUrl={openExternalUrl} />
       {isOpen && <EndJobActions job={job} />}
       <Text variant="caption" color="muted" align="center" selectable>
         {`Order ${job.reference}`}

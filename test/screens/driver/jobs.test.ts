@@ -73,7 +73,7 @@ test('a sent action leaves storage once the listener reflects it', async () => {
 
   await act(async () => backend.setDocument('jobs', { ...job, status: 'en_route' }));
 
-  await waitFor(async () => expect(await listOutboxKeys()).toEqual([]), { timeout: 20_000 });
+  await waitFor(async () => expect(await listOutboxKeys()).toEqual([]));
 });
 
 test('starting before the window asks first', async () => {
