@@ -19,6 +19,9 @@ import { useIsOnline } from '@/hooks/useConnectivity';
 import { useAssignOrders, useRoster } from '@/hooks/useDispatch';
 import { useNow } from '@/hooks/useNow';
 
+/** A longer list collapses to the selected driver, which keeps the button in view. */
+const MAX_EXPANDED_DRIVER_COUNT = 4;
+
 interface AssignSheetProps {
   serviceAreaId: string;
   orderIds: string[];
@@ -46,6 +49,7 @@ export function AssignSheet({
   const [driverId, setDriverId] = useState<string | null>(null);
   const [reason, setReason] = useState('');
   const selectedDriver = roster.data?.find(({ id }) => id === driverId);
+  const isCollapsed = selectedDriver !== undefined && (roster.data?.length ?? 0) > MAX_EXPANDED_DRIVER_COUNT;
 
   function submitAssignment(): void {
     if (!selectedDriver) return;
@@ -78,7 +82,7 @@ export function AssignSheet({
         {(drivers) => (
           <>
             <Stack role="radiogroup" aria-label="Driver" gap="sm">
-              {drivers.map((driver) => (
+              {(selectedDriver && isCollapsed ? [selectedDriver] : drivers).map((driver) => (
                 <ChoiceCard
                   key={driver.id}
                   title={driver.name}
@@ -89,6 +93,14 @@ export function AssignSheet({
                 </ChoiceCard>
               ))}
             </Stack>
+            {isCollapsed && (
+              <Button
+                label="Choose another driver"
+                variant="ghost"
+                size="small"
+                onPress={() => setDriverId(null)}
+              />
+            )}
             <TextField
               label="Reason (optional)"
               value={reason}

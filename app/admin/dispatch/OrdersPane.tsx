@@ -54,6 +54,7 @@ export function OrdersPane({
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   // A copy of the selection, which shrinks as assigned orders leave a filtered list.
   const [assigningIds, setAssigningIds] = useState<string[] | null>(null);
+  const groups = orders.data && groupOrders(orders.data);
   const selectedOrders = (orders.data ?? []).filter(({ id }) => selectedIds.includes(id));
 
   function toggleOrders(toggledOrders: Order[]): void {
@@ -67,12 +68,13 @@ export function OrdersPane({
     <>
       <ListScreen
         {...frameProps}
-        query={{ ...orders, data: orders.data && groupOrders(orders.data) }}
+        query={{ ...orders, data: groups }}
         listHeader={filters}
         getKey={(group) => group.key}
         renderItem={(group) => (
           <OrderGroupCard
             group={group}
+            isPartial={orders.hasMore && group === groups?.at(-1)}
             now={now}
             selectedIds={selectedIds}
             onToggle={toggleOrders}

@@ -1,17 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
 import { DriverCard } from '@/components/ui/dispatch/DriverCard';
-import { Section, Stack, useIsWideLayout } from '@/components/ui/primitives';
-import { radii } from '@/constants/layout';
-import { createStyles } from '@/constants/theme';
+import { Section, Stack } from '@/components/ui/primitives';
 import type { RosterEntry } from '@/domain/dispatch/roster';
 import type { Order } from '@/domain/model/order';
 import type { ServiceArea } from '@/domain/model/serviceArea';
 import { useNow } from '@/hooks/useNow';
-import { useServices } from '@/hooks/useServices';
-import type { MapMarker } from '@/lib/services/map';
 
 import { buildAreaMapContent, buildDriverMapContent } from './mapContent';
+import { RouteMap } from './RouteMap';
 
 interface RouteOverviewProps {
   area: ServiceArea;
@@ -20,39 +17,14 @@ interface RouteOverviewProps {
   orders?: Order[];
 }
 
-/** The map of routes above a card per driver. Expanding a card shows that driver's route alone. */
+/** The map of all routes above a card per driver, which expands to that driver's own map and timeline. */
 export function RouteOverview({ area, drivers, orders = [] }: RouteOverviewProps): ReactElement {
-  const { MapView } = useServices();
-  const styles = useStyles();
-  const isWideLayout = useIsWideLayout();
   const now = useNow();
   const [expandedId, setExpandedId] = useState<string | null>(null);
-  const [selectedMarkerId, setSelectedMarkerId] = useState<string | null>(null);
-
-  const expandedDriver = drivers.find(({ id }) => id === expandedId);
-  const { markers = [], routes } = expandedDriver
-    ? buildDriverMapContent(expandedDriver)
-    : buildAreaMapContent(drivers, orders);
-  const depotMarker: MapMarker = {
-    ...area.dispatch.depot,
-    id: 'depot',
-    title: 'Depot',
-    label: 'D',
-    tone: 'neutral',
-  };
-
+  const { depot } = area.dispatch;
   return (
     <Stack gap="lg">
-      <MapView
-        accessibilityLabel={
-          expandedDriver ? `Map of ${expandedDriver.name}’s route` : 'Map of orders and routes'
-        }
-        markers={[depotMarker, ...markers]}
-        routes={routes}
-        selectedMarkerId={selectedMarkerId}
-        onMarkerPress={setSelectedMarkerId}
-        style={[styles.map, isWideLayout && styles.wideMap]}
-      />
+      <RouteMap label="Map of orders and routes" depot={depot} {...buildAreaMapContent(drivers, orders)} />
       {drivers.length > 0 && (
         <Section title="Drivers">
           {drivers.map((driver) => (
@@ -60,8 +32,15 @@ export function RouteOverview({ area, drivers, orders = [] }: RouteOverviewProps
               key={driver.id}
               driver={driver}
               now={now}
-              isExpanded={driver === expandedDriver}
-              onToggle={() => setExpandedId(driver === expandedDriver ? null : driver.id)}
+              map={
+                <RouteMap
+                  label={`Map of ${driver.name}’s route`}
+                  depot={depot}
+                  {...buildDriverMapContent(driver)}
+                />
+              }
+              isExpanded={driver.id === expandedId}
+              onToggle={() => setExpandedId(driver.id === expandedId ? null : driver.id)}
             />
           ))}
         </Section>
@@ -69,8 +48,3 @@ export function RouteOverview({ area, drivers, orders = [] }: RouteOverviewProps
     </Stack>
   );
 }
-
-const useStyles = createStyles(() => ({
-  map: { height: 260, borderRadius: radii.card, overflow: 'hidden' },
-  wideMap: { height: 360 },
-}));

@@ -3,18 +3,22 @@ import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 
+import type { Tone } from '@/constants/theme';
 import type { RosterEntry } from '@/domain/dispatch/roster';
 import { formatCount } from '@/domain/format';
 import type { Order } from '@/domain/model/order';
 import type { MapContent, MapMarker, MapPath } from '@/lib/services/map';
 
-function listPaths({ id, route }: RosterEntry): MapPath[] {
+const ROUTE_TONES: Tone[] = ['info', 'credit', 'neutral', 'primary'];
+
+function listPaths({ id, route }: RosterEntry, index = 0): MapPath[] {
   if (!route || route.visits.length === 0) return [];
-  return [{ id, points: [route.origin, ...route.visits.map(({ carPark }) => carPark)] }];
+  const points = [route.origin, ...route.visits.map(({ carPark }) => carPark)];
+  return [{ id, points, tone: ROUTE_TONES[index % ROUTE_TONES.length] }];
 }
 
 function listDriverMarkers({ id, name, route }: RosterEntry): MapMarker[] {
-  return route ? [{ ...route.origin, id, title: name, label: name.slice(0, 2), tone: 'info' }] : [];
+  return route ? [{ ...route.origin, id, title: name, label: name.slice(0, 1), tone: 'info' }] : [];
 }
 
 /** One driver's route. A car park that is visited twice shows the number of its first visit. */
@@ -28,7 +32,7 @@ export function buildDriverMapContent(driver: RosterEntry): MapContent {
     }),
   );
   return {
-    markers: [...listDriverMarkers(driver), ...uniqBy(visitMarkers, 'id')],
+    markers: [...uniqBy(visitMarkers, 'id'), ...listDriverMarkers(driver)],
     routes: listPaths(driver),
   };
 }
@@ -61,7 +65,7 @@ export function buildAreaMapContent(drivers: RosterEntry[], orders: Order[]): Ma
     },
   );
   return {
-    markers: [...drivers.flatMap(listDriverMarkers), ...carParkMarkers],
+    markers: [...carParkMarkers, ...drivers.flatMap(listDriverMarkers)],
     routes: drivers.flatMap(listPaths),
   };
 }

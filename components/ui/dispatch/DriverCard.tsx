@@ -12,11 +12,13 @@ import { RouteTimeline } from './RouteTimeline';
 interface DriverCardProps {
   driver: RosterEntry;
   now: number;
+  /** Shown above the timeline while the card is expanded. */
+  map: ReactElement;
   isExpanded: boolean;
   onToggle: () => void;
 }
 
-export function DriverCard({ driver, now, isExpanded, onToggle }: DriverCardProps): ReactElement {
+export function DriverCard({ driver, now, map, isExpanded, onToggle }: DriverCardProps): ReactElement {
   const litres = driver.route?.litresOnBoard;
   return (
     <Card accessibilityLabel={driver.name}>
@@ -32,7 +34,7 @@ export function DriverCard({ driver, now, isExpanded, onToggle }: DriverCardProp
       </Touchable>
       {isExpanded && (
         <>
-          <Divider />
+          {driver.route?.visits.length ? map : <Divider />}
           <RouteTimeline route={driver.route} />
           {litres && (
             <Text variant="small" color="muted">

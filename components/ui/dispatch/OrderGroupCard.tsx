@@ -14,6 +14,8 @@ import { Badge, Icon, IconButton, ListGroup, Row, Section, Stack, Text, Touchabl
 
 interface OrderGroupCardProps {
   group: OrderGroup;
+  /** The next page may hold more of the group's orders. */
+  isPartial: boolean;
   now: number;
   selectedIds: string[];
   onToggle: (orders: Order[]) => void;
@@ -49,6 +51,7 @@ function AssignmentBadge({ order }: { order: Order }): ReactElement {
 
 export function OrderGroupCard({
   group,
+  isPartial,
   now,
   selectedIds,
   onToggle,
@@ -69,7 +72,7 @@ export function OrderGroupCard({
             <Text variant="bodyStrong">{carPark.name}</Text>
           </Stack>
           <Text variant="small" color="muted">
-            {formatCount(orders.length, 'order')}
+            {isPartial ? `${orders.length}+ orders` : formatCount(orders.length, 'order')}
           </Text>
         </CheckboxRow>
         {orders.map((order) => (

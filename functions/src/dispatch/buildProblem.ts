@@ -1,5 +1,3 @@
-import partition from 'lodash/partition';
-
 import { FUEL_GRADES } from '@/domain/model/fuel';
 import type { Order } from '@/domain/model/order';
 import { MINUTE_MS } from '@/domain/time';
@@ -41,6 +39,10 @@ export function buildProblem(
     return index;
   }
 
+  function listJobIndexes(routeOrders: Order[]): number[] {
+    return routeOrders.flatMap(({ id }) => jobIndexes.get(id) ?? []);
+  }
+
   function buildJob(order: Order): Job {
     return {
       point: registerPoint(order.carPark),
@@ -53,9 +55,6 @@ export function buildProblem(
   function buildTruck(driver: DriverState): Truck {
     const startedOrders = driver.orders.filter(isStarted);
     const lastFill = scheduleFills(context, driver.origin, startedOrders).at(-1);
-    const [pinnedJobs, tentativeJobs] = partition(driver.orders, isPinned).map((group) =>
-      group.flatMap(({ id }) => jobIndexes.get(id) ?? []),
-    );
     return {
       capacity: FUEL_GRADES.map(
         (grade) => (driver.litresOnBoard?.[grade] ?? 0) - sumGradeLitres(startedOrders, grade),
@@ -65,8 +64,8 @@ export function buildProblem(
         toMinutes(driver.status?.shift?.endsAt ?? context.now),
       ],
       startPoint: registerPoint(lastFill?.order.carPark ?? driver.origin),
-      pinnedJobs,
-      tentativeJobs,
+      pinnedJobs: listJobIndexes(driver.orders.filter(isPinned)),
+      previousRoute: listJobIndexes(driver.orders),
     };
   }
 

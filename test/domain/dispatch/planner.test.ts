@@ -50,7 +50,7 @@ test('a job that exactly meets the window, the capacity and the shift is planned
 
 test('two distant jobs are preferred to one near job that uses all the stock', () => {
   const jobs = [buildJob({ load: [80] }), buildJob({ point: 4 }), buildJob({ point: 4 })];
-  const plan = planProblem({ jobs, trucks: [buildTruck({ capacity: [80], tentativeJobs: [0] })] });
+  const plan = planProblem({ jobs, trucks: [buildTruck({ capacity: [80], previousRoute: [0] })] });
   expect(plan.unplanned).toEqual([{ jobIndex: 0, reason: 'noStock' }]);
 });
 

@@ -43,14 +43,14 @@ const problemArbitrary = fc
     jobs: fc.array(jobArbitrary, { maxLength: 25, size: 'max' }),
   })
   .map((problem) => {
-    const listJobIndexes = (role, truckIndex) =>
+    const listJobIndexes = (roles, truckIndex) =>
       problem.jobs.flatMap((job, jobIndex) =>
-        job.role === role && job.truckIndex === truckIndex ? [jobIndex] : [],
+        roles.includes(job.role) && job.truckIndex === truckIndex ? [jobIndex] : [],
       );
     const trucks = problem.trucks.map((truck, truckIndex) => ({
       ...truck,
-      pinnedJobs: listJobIndexes('pinned', truckIndex),
-      tentativeJobs: listJobIndexes('tentative', truckIndex),
+      pinnedJobs: listJobIndexes(['pinned'], truckIndex),
+      previousRoute: listJobIndexes(['pinned', 'tentative'], truckIndex),
     }));
     return { ...problem, trucks };
   });
@@ -122,6 +122,19 @@ test('totalMinutes is the travel and setup time of the routes', () => {
     );
     expect(plan.totalMinutes).toBeCloseTo(expectedMinutes, 6);
   });
+});
+
+test('replanning an unchanged problem from its routes keeps every planned job', () => {
+  const property = fc.property(problemArbitrary, (problem) => {
+    const trucks = problem.trucks.map((truck) => ({ ...truck, pinnedJobs: [] }));
+    const { routes } = planRoutes({ ...problem, trucks }, { iterations: 60 }, 1);
+    const warmTrucks = trucks.map((truck, truckIndex) => ({ ...truck, previousRoute: routes[truckIndex] }));
+
+    const newPlan = planRoutes({ ...problem, trucks: warmTrucks }, { iterations: 0 }, 1);
+
+    expect(newPlan.routes).toEqual(routes.map((route) => expect.arrayContaining(route)));
+  });
+  fc.assert(property, { seed: 1, numRuns: 150 });
 });
 
 test('the same seed and iteration budget give the same plan', () => {

@@ -19,7 +19,7 @@ export function planRoutes(problem: Problem, budget: Budget, seed: number): Plan
 
   insertPinnedStops(solution, problem);
   minimisePinnedLateness(solution, getProgress, random);
-  insertTentativeStops(solution, problem);
+  restorePreviousRoutes(solution, problem);
   insertUnplannedStops(solution);
   improveSolution(solution, getSearchableStops(solution, problem), getProgress, random);
   insertUnplannedStops(solution);
@@ -52,11 +52,18 @@ function minimisePinnedLateness(solution: Solution, getProgress: ProgressMeter, 
   for (const route of lateRoutes) route.acceptCurrentLateness();
 }
 
-function insertTentativeStops(solution: Solution, problem: Problem): void {
-  problem.trucks.forEach(({ tentativeJobs = [] }, truckIndex) => {
-    for (const jobIndex of tentativeJobs) {
+/** Puts each stop of a truck's previous route after its predecessor, if that is still feasible. */
+function restorePreviousRoutes(solution: Solution, problem: Problem): void {
+  problem.trucks.forEach(({ previousRoute = [] }, truckIndex) => {
+    const route = getItem(solution.routes, truckIndex);
+    let index = 0;
+    for (const jobIndex of previousRoute) {
       const stop = getItem(solution.stops, jobIndex);
-      if (!stop.route) insertStop(solution, stop, [getItem(solution.routes, truckIndex)]);
+      if (!stop.route && route.hasStockFor(stop)) {
+        route.splice(index, 0, [stop]);
+        if (stop.departureTime - stop.serviceMinutes > stop.latestStartTime) route.splice(index, 1, []);
+      }
+      index = Math.max(index, route.stops.indexOf(stop) + 1);
     }
   });
 }

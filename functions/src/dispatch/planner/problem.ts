@@ -28,8 +28,8 @@ export interface Truck {
    * be reordered, but none misses its deadline by more than it does in the order given.
    */
   pinnedJobs?: readonly number[];
-  /** Job indexes from a previous plan. They warm-start the search, and may move to any truck. */
-  tentativeJobs?: readonly number[];
+  /** Job indexes in the visiting order of an earlier plan, pinned ones included. Warm-starts the search. */
+  previousRoute?: readonly number[];
 }
 
 export interface Problem {
