@@ -26,6 +26,11 @@ const test = baseTest.extend({
     }),
 });
 
+/** Ignores the hidden screens beneath the current one. */
+function getVisibleText(page, text: string) {
+  return page.getByText(text).filter({ visible: true });
+}
+
 function getOrderRow(page, plate: string) {
   return page.getByRole('checkbox', { name: plate });
 }
@@ -116,7 +121,10 @@ test('an order is delivered with no admin, and its customer follows the driver�
   openAppAtServerTime,
 }) => {
   await placeNewCarOrder(scenario, { car: { plate: 'AAA111' } });
-  const order = await placeNewCarOrder(scenario, { windowStart: parseLocalTime('12:00') });
+  const order = await placeNewCarOrder(scenario, {
+    windowStart: parseLocalTime('12:00'),
+    carPark: await createCarParkNorth(scenario, 1),
+  });
   backend.clock.set(parseLocalTime('11:00'));
   const customerPage = await openAppAtServerTime({ user: scenario.customer, path: `/orders/${order.id}` });
   const driverPage = await openAppAtServerTime({ user: scenario.driver, path: '/shift' });
@@ -125,16 +133,16 @@ test('an order is delivered with no admin, and its customer follows the driver�
   await expect(driverPage.getByText('Your shift has started.')).toBeVisible();
 
   await backend.runSchedule('dispatch');
-  await expect(customerPage.getByText('Arriving about 12:00 pm · 1 stop before yours')).toBeVisible();
+  await expect(getVisibleText(customerPage, 'Arriving about 12:00 pm · 1 stop before yours')).toBeVisible();
 
   await openJob(driverPage, 'AAA111');
   await arriveAtJob(driverPage);
   await completeJob(driverPage, { litres: 40 });
-  await expect(customerPage.getByText('You’re next')).toBeVisible();
+  await expect(getVisibleText(customerPage, 'You’re next')).toBeVisible();
 
   await arriveAtJob(driverPage);
   await completeJob(driverPage, { litres: 38.5 });
-  await expect(customerPage.getByText('$87.07').first()).toBeVisible();
+  await expect(getVisibleText(customerPage, '$87.07').first()).toBeVisible();
   expect(await backend.readDocument('orders', order.id)).toMatchObject({
     status: 'delivered',
     totalCents: 8707,
