@@ -9,12 +9,25 @@ import { declareResult, NO_INPUT, NO_RESULT, type OperationTable } from './opera
 export const MAX_STOCK_LITRES = 10_000;
 const MAX_ROUTE_COUNT = 500;
 const MAX_ROUTE_ORDER_COUNT = 1000;
+const STOCK_MESSAGE = 'Enter the litres of each grade.';
+const ORDER_IDS_MESSAGE = 'That list of orders isn’t valid.';
+const ROUTES_MESSAGE = 'That plan isn’t valid.';
 
-const orderIdsField = yup.array(idField).max(MAX_ROUTE_ORDER_COUNT).required();
 const stockField = yup
   .object(mapGrades(() => numberField(0, MAX_STOCK_LITRES, `Enter litres from 0 to ${MAX_STOCK_LITRES}.`)))
-  .exact()
-  .required();
+  .typeError(STOCK_MESSAGE)
+  .exact(STOCK_MESSAGE)
+  .required(STOCK_MESSAGE);
+const orderIdsField = yup
+  .array(idField)
+  .typeError(ORDER_IDS_MESSAGE)
+  .max(MAX_ROUTE_ORDER_COUNT, ORDER_IDS_MESSAGE)
+  .required(ORDER_IDS_MESSAGE);
+const routeField = yup
+  .object({ driverId: idField, orderIds: orderIdsField })
+  .typeError(ROUTES_MESSAGE)
+  .exact(ROUTES_MESSAGE)
+  .required(ROUTES_MESSAGE);
 
 export interface ShiftSuggestion {
   serviceAreaId: string;
@@ -71,9 +84,10 @@ export const dispatchOperations = {
       serviceAreaId: idField,
       plannedAt: timestampField,
       routes: yup
-        .array(yup.object({ driverId: idField, orderIds: orderIdsField }).exact().required())
-        .max(MAX_ROUTE_COUNT)
-        .required(),
+        .array(routeField)
+        .typeError(ROUTES_MESSAGE)
+        .max(MAX_ROUTE_COUNT, ROUTES_MESSAGE)
+        .required(ROUTES_MESSAGE),
       /** Also assigns the orders that are not due yet. */
       assignsAll: booleanField,
     }),

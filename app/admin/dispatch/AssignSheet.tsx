@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import { useState, type ReactElement } from 'react';
 
 import { DriverSummary } from '@/components/ui/dispatch/DriverSummary';
@@ -53,16 +54,12 @@ export function AssignSheet({
 
   function submitAssignment(): void {
     if (!selectedDriver) return;
-    assignment.mutate(
-      { orderIds, driverId: selectedDriver.id, reason },
-      {
-        onSuccess: (result) => {
-          onClose();
-          onAssigned?.();
-          showAssignmentResult(result, selectedDriver);
-        },
-      },
-    );
+    // Unlike `mutate` callbacks, the promise also settles if the assignment unmounts this sheet's parent.
+    assignment.mutateAsync({ orderIds, driverId: selectedDriver.id, reason }).then((result) => {
+      onClose();
+      onAssigned?.();
+      showAssignmentResult(result, selectedDriver);
+    }, noop);
   }
 
   return (
