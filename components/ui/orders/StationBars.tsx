@@ -37,7 +37,7 @@ function PriceBar({
     : ({ variant: 'small' } as const);
   return (
     <Row accessible role={isHighlighted ? undefined : 'listitem'} gap="sm">
-      <Stack gap="none" style={styles.name}>
+      <Stack gap="none" style={[styles.name, { flex: 3 * fontScale }]}>
         <Text {...textProps}>{name}</Text>
         {detail ? (
           <Text variant="caption" color="muted">
@@ -96,7 +96,7 @@ export function StationBars({ stations, centsPerLitre, avgCentsPerLitre }: Stati
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  name: { flex: 3, paddingVertical: spacing.xs },
+  name: { paddingVertical: spacing.xs },
   plot: { flex: 2, alignSelf: 'stretch', justifyContent: 'center' },
   bar: { height: 10, borderRadius: radii.pill, backgroundColor: colors.inputBorder, opacity: 0.5 },
   highlightedBar: { backgroundColor: colors.primary, opacity: 1 },

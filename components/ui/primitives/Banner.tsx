@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { radii, spacing } from '@/constants/layout';
 import { createStyles, useTheme, type Tone } from '@/constants/theme';
@@ -29,6 +30,13 @@ const TONE_ICONS: Record<Tone, IconName> = {
 export function Banner({ tone = 'info', icon, title, message, action }: BannerProps): ReactElement {
   const { tones } = useTheme();
   const styles = useStyles();
+  const errorText = tone === 'error' ? (title ?? message) : undefined;
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (errorText && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(errorText);
+  }, [errorText]);
+
   return (
     <Row
       role={tone === 'error' ? 'alert' : 'status'}

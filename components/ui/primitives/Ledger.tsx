@@ -72,4 +72,4 @@ export function Ledger({ title, rows, total, note, children }: LedgerProps): Rea
   );
 }
 
-const useStyles = createStyles(() => ({ value: { maxWidth: '62%' } }));
+const useStyles = createStyles(() => ({ value: { maxWidth: '56%' } }));

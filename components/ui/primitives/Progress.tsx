@@ -1,8 +1,9 @@
 import clamp from 'lodash/clamp';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { radii } from '@/constants/layout';
+import { durationsMs, radii } from '@/constants/layout';
 import { createStyles, useTheme, type Tone } from '@/constants/theme';
 
 import { Row } from './Stack';
@@ -27,6 +28,8 @@ export function StepBars({ step, stepCount }: StepBarsProps): ReactElement {
   );
 }
 
+const WIDTH_TRANSITION = { transitionProperty: 'width', transitionDuration: durationsMs.slow } as const;
+
 interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
@@ -37,6 +40,7 @@ interface ProgressBarProps {
 export function ProgressBar({ label, fraction, tone = 'primary' }: ProgressBarProps): ReactElement {
   const { tones } = useTheme();
   const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
   const percent = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
@@ -48,7 +52,13 @@ export function ProgressBar({ label, fraction, tone = 'primary' }: ProgressBarPr
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.indicator, { width: `${percent}%`, backgroundColor: tones[tone].text }]} />
+      <Animated.View
+        style={[
+          styles.indicator,
+          { width: `${percent}%`, backgroundColor: tones[tone].text },
+          !isMotionReduced && WIDTH_TRANSITION,
+        ]}
+      />
     </View>
   );
 }

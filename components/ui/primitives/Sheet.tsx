@@ -2,6 +2,7 @@ import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } f
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durationsMs, radii, sizes, spacing } from '@/constants/layout';
@@ -19,6 +20,7 @@ export interface SheetProps {
 }
 
 const ANIMATION_CONFIG = { duration: durationsMs.normal };
+const FADE_IN_ANIMATION = { animationName: { from: { opacity: 0 } }, animationDuration: durationsMs.fast };
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   const styles = useStyles();
@@ -37,6 +39,7 @@ function SheetHandle(): ReactElement {
 export function Sheet({ isOpen, title, children, onClose }: SheetProps): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   if (!isOpen) return null;
 
   return (
@@ -47,7 +50,10 @@ export function Sheet({ isOpen, title, children, onClose }: SheetProps): ReactEl
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.scrim}>
+      <GestureHandlerRootView>
+        <Animated.View
+          style={[StyleSheet.absoluteFill, styles.scrim, !isMotionReduced && FADE_IN_ANIMATION]}
+        />
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <View style={[styles.container, { marginTop: insets.top + spacing.lg }]}>
@@ -82,7 +88,7 @@ export function Sheet({ isOpen, title, children, onClose }: SheetProps): ReactEl
 
 const useStyles = createStyles((theme) => ({
   fill: { flex: 1 },
-  scrim: { flex: 1, backgroundColor: theme.colors.scrim },
+  scrim: { backgroundColor: theme.colors.scrim },
   container: {
     flex: 1,
     width: '100%',

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { createStyles, type Tone } from '@/constants/theme';
+import type { Tone } from '@/constants/theme';
 
 import { Card } from './Card';
 import { Text } from './Text';
+
+const MIN_TILE_WIDTH = 152;
 
 interface StatTileProps {
   label: string;
@@ -14,13 +17,18 @@ interface StatTileProps {
 
 /** Place tiles in a `<Row wrap align="stretch">`: they share its width and wrap on narrow screens. */
 export function StatTile({ label, value, detail, tone }: StatTileProps): ReactElement {
-  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Card tone={tone} gap="xs" accessibilityLabel={label} style={styles.tile}>
+    <Card
+      tone={tone}
+      gap="xs"
+      accessibilityLabel={label}
+      style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TILE_WIDTH * fontScale }}
+    >
       <Text variant="small" color={tone ?? 'muted'}>
         {label}
       </Text>
-      <Text variant="title" color={tone}>
+      <Text variant="title" color={tone} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
       {detail ? (
@@ -31,5 +39,3 @@ export function StatTile({ label, value, detail, tone }: StatTileProps): ReactEl
     </Card>
   );
 }
-
-const useStyles = createStyles(() => ({ tile: { flexGrow: 1, flexBasis: 136 } }));

@@ -12,6 +12,9 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
+/** As in the system text styles, type that is already large grows less, so that amounts stay on one line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.4, title: 1.6, heading: 1.8 };
+
 export function resolveContentColor(theme: Theme, color: ContentColor): string {
   if (color === 'default') return theme.colors.text;
   if (color === 'muted') return theme.colors.mutedText;
@@ -30,6 +33,7 @@ export function Text({
   const styles = useStyles();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[
         styles.base,

@@ -11,7 +11,7 @@ export function TaglineHero(): ReactElement {
   return (
     <Row style={styles.hero}>
       <Stack gap="sm" fill>
-        <Text variant="title">Come back to a full&nbsp;tank.</Text>
+        <Text variant="title">{'Come back to\na full tank.'}</Text>
         <Text variant="small" color="muted">
           Premium fuel while you’re parked, never above the local average price.
         </Text>
