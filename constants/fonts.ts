@@ -1,18 +1,16 @@
 import { Nunito_500Medium } from '@expo-google-fonts/nunito/500Medium';
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
-import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import type { TextStyle } from 'react-native';
 
-export const fontAssets = { Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold };
+export const fontAssets = { Nunito_500Medium, Nunito_700Bold };
 
 export const fontFamilies = {
   regular: 'Nunito_500Medium',
   bold: 'Nunito_700Bold',
-  extraBold: 'Nunito_800ExtraBold',
 } satisfies Record<string, keyof typeof fontAssets>;
 
 export const textVariants = {
-  display: { fontFamily: fontFamilies.extraBold, fontSize: 32, lineHeight: 38 },
+  display: { fontFamily: fontFamilies.bold, fontSize: 32, lineHeight: 38 },
   title: { fontFamily: fontFamilies.bold, fontSize: 24, lineHeight: 30 },
   heading: { fontFamily: fontFamilies.bold, fontSize: 20, lineHeight: 25 },
   body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 24 },
