@@ -5,12 +5,15 @@ import type { Coordinates } from '../model/carPark';
 
 type OptionalText = yup.StringSchema<string, yup.AnyObject, '', 'd'>;
 
+/** Half of an emoji, left by cutting text. Firestore cannot store one. */
+const UNPAIRED_SURROGATES = /[\uD800-\uDFFF]/gu;
+
 /** A string that `normalize` cleans up. Unlike `yup.string()`, it does not coerce other types. */
 export function stringField(normalize = (text: string): string => text.trim()): yup.StringSchema {
   return yup
     .string()
     .transform((_coerced: unknown, original: unknown) =>
-      typeof original === 'string' ? normalize(original) : original,
+      typeof original === 'string' ? normalize(original.replace(UNPAIRED_SURROGATES, '')) : original,
     )
     .typeError('Enter this as text.');
 }

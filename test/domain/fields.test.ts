@@ -1,6 +1,6 @@
 import { OPERATIONS } from '@/domain/api';
 import { pumpReadingSchema } from '@/domain/api/jobs';
-import { mobileField, parseDecimal } from '@/domain/schemas/fields';
+import { mobileField, parseDecimal, stringField } from '@/domain/schemas/fields';
 
 test.each([
   '0412 345 678',
@@ -68,4 +68,8 @@ test.each([
   expect(
     OPERATIONS.uploadJobPhoto.input.isValidSync({ orderId: 'order-1', actionId: 'action-1', jpegBase64 }),
   ).toBe(expected);
+});
+
+test('text keeps a whole emoji and loses half of one', () => {
+  expect(stringField().cast('Bay \u{1F697}\uD83D')).toBe('Bay \u{1F697}');
 });

@@ -70,7 +70,15 @@ export const orderAdminHandlers: Handlers<keyof typeof orderAdminOperations> = {
 
   refundOrder: (services, { requestId, amountCents, ...input }, admin) =>
     updateOrderAsAdmin(services, input, admin, (order) => {
-      if (order.adjustments.some(({ id }) => id === requestId)) return null;
+      const earlierRefund = order.adjustments.find(({ id }) => id === requestId);
+      if (earlierRefund?.amountCents === -amountCents) return null;
+      if (earlierRefund) {
+        const earlierAmount = formatCents(-earlierRefund.amountCents);
+        throw new Refusal(
+          'alreadyExists',
+          `A refund of ${earlierAmount} was already made. Reopen the order to make another.`,
+        );
+      }
       const refundableCents = getRefundableCents(order);
       if (order.payment.owingCents + order.payment.awaitingApprovalCents > 0) {
         throw new Refusal(

@@ -54,6 +54,13 @@ describe('a refund', () => {
     expect((await readProcessorAmounts(backend)).refunds).toEqual([1000]);
   });
 
+  test('sent again with another amount is refused', async () => {
+    const order = await deliverOrder(scenario);
+    await refundOrder(order, 1000, 'refund-1');
+
+    await expect(refundOrder(order, 2000, 'refund-1')).rejects.toThrow('$10.00 was already made');
+  });
+
   test('in full by two admins at once is paid once', async () => {
     const order = await deliverOrder(scenario);
 
