@@ -17,6 +17,7 @@ import { monitorConnectivity } from '@/lib/connectivity';
 import { recordIncomingLinks } from '@/lib/links';
 import { createQueryClient } from '@/lib/queryCache';
 import type { AppServices } from '@/lib/services';
+import { setPendingLink } from '@/store/pendingLink';
 
 import { ErrorBoundary } from './ErrorBoundary';
 
@@ -43,6 +44,12 @@ export function AppProviders({ services: baseServices, children }: AppProvidersP
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
+  function resetAfterError(): void {
+    setPendingLink(null);
+    // Offline, the cache is the only copy of a driver's jobs.
+    if (isOnline) session?.cache.client.clear();
+  }
+
   if (!isReady) return null;
 
   // Remounting on each change of user or role discards all screen state of the previous one.
@@ -55,7 +62,7 @@ export function AppProviders({ services: baseServices, children }: AppProvidersP
           <SessionContext value={session}>
             <OfflineContext value={!isOnline}>
               <QueryClientProvider key={sessionKey} client={session?.cache.client ?? signedOutClient}>
-                <ErrorBoundary onReset={() => session?.cache.client.clear()}>{children}</ErrorBoundary>
+                <ErrorBoundary onReset={resetAfterError}>{children}</ErrorBoundary>
               </QueryClientProvider>
             </OfflineContext>
           </SessionContext>

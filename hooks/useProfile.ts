@@ -4,7 +4,7 @@ import { createContext, useContext, useEffect, useRef } from 'react';
 import type { Role, User } from '@/domain/model/user';
 import type { WritableFields } from '@/lib/backend/types';
 import { isOnline } from '@/lib/connectivity';
-import { UnreachableError } from '@/lib/errors';
+import { PermissionDeniedError, UnreachableError } from '@/lib/errors';
 
 import { useLiveDocument } from './useLiveQuery';
 import { useServices } from './useServices';
@@ -52,7 +52,7 @@ function useRoleSync(documentRole: Role | undefined): void {
 
 /**
  * The value for ProfileContext. Creates the document of a new account, follows a role change, and signs out
- * when the account is deleted on another device.
+ * when the account is deleted or the sign-in is revoked on another device.
  */
 export function useProfileState(): Pick<UseQueryResult<User>, 'data' | 'error'> & { refetch: () => unknown } {
   const { auth, call } = useServices().backend;
@@ -71,6 +71,11 @@ export function useProfileState(): Pick<UseQueryResult<User>, 'data' | 'error'> 
     if (hasExistedRef.current) void auth.signOut();
     else createProfile();
   }, [profile, auth, createProfile]);
+
+  useEffect(() => {
+    // The rules deny users their own document only when their sign-in has been revoked.
+    if (error instanceof PermissionDeniedError) void auth.signOut();
+  }, [error, auth]);
 
   if (profile === null) return { data: undefined, error: creationError, refetch: () => createProfile() };
   return { data: profile, error, refetch };

@@ -1,73 +1,89 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import noop from 'lodash/noop';
 import { AppState } from 'react-native';
 
-import type { Backend } from '@/lib/backend/types';
+import { probeServer } from '@/lib/backend/callOutcomes';
+import type { Backend, Unsubscribe } from '@/lib/backend/types';
 
 const MIN_PROBE_DELAY_MS = 250;
-const MAX_PROBE_DELAY_MS = 3_000;
-const PROBE_TIMEOUT_MS = 10_000;
+const MAX_PROBE_DELAY_MS = 2_000;
+/** After an outage of this length, the database connection may be dead without having reported it. */
+const LONG_OUTAGE_MS = 3_000;
+
+function combineSubscriptions(...subscriptions: Unsubscribe[]): Unsubscribe {
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
 
 /** False while the device has no network or the server is unreachable. */
 export function isOnline(): boolean {
   return onlineManager.isOnline();
 }
 
-export function subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void {
+export function subscribeToConnectivity(listener: (isOnline: boolean) => void): Unsubscribe {
   return onlineManager.subscribe(listener);
 }
 
 /** Calls `listener` when the connection returns, and when the app returns to the foreground while online. */
-export function subscribeToReconnect(listener: () => void): () => void {
+export function subscribeToReconnect(listener: () => void): Unsubscribe {
   const notifyIfOnline = (isActive: boolean): void => {
     if (isActive && isOnline()) listener();
   };
-  const subscriptions = [onlineManager.subscribe(notifyIfOnline), focusManager.subscribe(notifyIfOnline)];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return combineSubscriptions(
+    onlineManager.subscribe(notifyIfOnline),
+    focusManager.subscribe(notifyIfOnline),
+  );
 }
 
-/** Keeps the online state current, probing the server with back-off while offline. Returns a stop function. */
-export function monitorConnectivity(backend: Backend): () => void {
+/** Probes the server with back-off while offline, and reconnects the listeners once it answers. */
+function recoverFromOutages({ call, database }: Backend): Unsubscribe {
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
+  let offlineSince = 0;
 
-  // Every call updates the online state (see trackCallOutcomes), so the result is not needed here.
-  const probeServer = (): void => void backend.call('ping', {}, { timeoutMs: PROBE_TIMEOUT_MS }).catch(noop);
-
-  const scheduleProbe = (delayMs: number): void => {
+  function scheduleProbe(delayMs: number): void {
     probeTimer = setTimeout(() => {
-      probeServer();
+      probeServer(call);
       scheduleProbe(Math.min(delayMs * 2, MAX_PROBE_DELAY_MS));
     }, delayMs);
-  };
+  }
 
-  // Reachability is measured against our own server instead of NetInfo's default third-party URL.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const unsubscribe = onlineManager.subscribe((hasConnection) => {
+    clearTimeout(probeTimer);
+    if (hasConnection) {
+      database.reconnect({ force: Date.now() - offlineSince > LONG_OUTAGE_MS });
+    } else {
+      offlineSince = Date.now();
+      scheduleProbe(MIN_PROBE_DELAY_MS);
+    }
+  });
+  return combineSubscriptions(unsubscribe, () => clearTimeout(probeTimer));
+}
 
-  const appStateSubscription = AppState.addEventListener('change', (state) => {
+function watchAppState({ call, database }: Backend): Unsubscribe {
+  const subscription = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
     if (state !== 'active') return;
-    probeServer();
-    backend.database.reconnect();
+    probeServer(call);
+    database.reconnect({ force: false });
   });
+  return () => subscription.remove();
+}
 
-  const subscriptions = [
-    () => appStateSubscription.remove(),
-    backend.database.onDisconnect(probeServer),
-    onlineManager.subscribe((hasConnection) => {
-      clearTimeout(probeTimer);
-      if (hasConnection) backend.database.reconnect();
-      else scheduleProbe(MIN_PROBE_DELAY_MS);
-    }),
-    NetInfo.addEventListener(({ isConnected }) => {
-      if (isConnected === false) onlineManager.setOnline(false);
-      else if (!isOnline()) probeServer();
-    }),
-  ];
-  probeServer();
+function watchNetwork({ call }: Backend): Unsubscribe {
+  // Reachability is measured against our own server instead of NetInfo's default third-party URL.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return NetInfo.addEventListener(({ isConnected }) => {
+    if (isConnected === false) onlineManager.setOnline(false);
+    else if (!isOnline()) probeServer(call);
+  });
+}
 
-  return () => {
-    clearTimeout(probeTimer);
-    subscriptions.forEach((unsubscribe) => unsubscribe());
-  };
+/** Keeps the online state current. `backend` must come from `trackCallOutcomes`. */
+export function monitorConnectivity(backend: Backend): Unsubscribe {
+  probeServer(backend.call);
+  return combineSubscriptions(
+    recoverFromOutages(backend),
+    watchAppState(backend),
+    watchNetwork(backend),
+    backend.database.onDisconnect(() => probeServer(backend.call)),
+  );
 }

@@ -9,6 +9,14 @@ export class UnreachableError extends Error {
   }
 }
 
+/** The security rules rejected a listener. */
+export class PermissionDeniedError extends Error {
+  constructor(cause?: unknown) {
+    super('The security rules denied the read', { cause });
+    this.name = 'PermissionDeniedError';
+  }
+}
+
 /** True if `error` is a Refusal with one of `codes`, or with any code if none is given. */
 export function isRefusal(error: unknown, ...codes: RefusalCode[]): error is Refusal {
   return error instanceof Refusal && (codes.length === 0 || codes.includes(error.code));

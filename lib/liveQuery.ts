@@ -55,6 +55,8 @@ function startListener<Data>(
       if (query.queryHash !== queryHash) return;
       if (type === 'removed' || (type === 'observerRemoved' && query.getObserversCount() === 0)) {
         stopListener();
+        // Stale from now on, even if the device clock moves back.
+        query.invalidate();
       }
     });
 

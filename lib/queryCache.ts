@@ -86,6 +86,8 @@ export async function openUserCache(userId: string, role: Role): Promise<UserCac
 
   // A damaged cache is removed by the restore call, and the listeners rebuild it.
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(noop);
+  // Saved timestamps are in the future if the device clock has moved back, and would look fresh.
+  await client.invalidateQueries();
   const unsubscribe = persistQueryClientSubscribe({
     ...options,
     dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },

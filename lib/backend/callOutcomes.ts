@@ -1,9 +1,17 @@
 import { onlineManager } from '@tanstack/react-query';
+import noop from 'lodash/noop';
 
 import { isRefusal, UnreachableError } from '@/lib/errors';
 import { useIsUpdateRequired } from '@/store/updateRequired';
 
 import type { Backend, CallOperation } from './types';
+
+const PROBE_TIMEOUT_MS = 10_000;
+
+/** The result is not needed, because a tracked `call` records its own outcome. */
+export function probeServer(call: CallOperation): void {
+  call('ping', {}, { timeoutMs: PROBE_TIMEOUT_MS }).catch(noop);
+}
 
 /** Wraps `backend` so that every call updates the online state, the version check and the session. */
 export function trackCallOutcomes(backend: Backend): Backend {
@@ -22,9 +30,11 @@ export function trackCallOutcomes(backend: Backend): Backend {
       if (operation === 'ping') useIsUpdateRequired.setState(false);
       return result;
     } catch (error) {
-      // A response that arrived while this call was pending is more recent evidence than its failure.
-      if (error instanceof UnreachableError && responseCount === responseCountAtStart) {
-        onlineManager.setOnline(false);
+      if (error instanceof UnreachableError) {
+        // One failed call can also be a server fault or a lost packet, so a probe decides.
+        if (operation !== 'ping') probeServer(call);
+        // A response that arrived while the probe was pending is more recent evidence than its failure.
+        else if (responseCount === responseCountAtStart) onlineManager.setOnline(false);
       }
       if (isRefusal(error)) recordResponse();
       if (isRefusal(error, 'updateRequired')) useIsUpdateRequired.setState(true);

@@ -11,13 +11,14 @@ import {
   where,
   type DocumentData,
   type Firestore,
+  type FirestoreError,
   type Query,
   type QueryDocumentSnapshot,
   type SnapshotMetadata,
 } from 'firebase/firestore';
 
 import type { CollectionName, Collections } from '@/domain/model/collections';
-import { UnreachableError } from '@/lib/errors';
+import { PermissionDeniedError, UnreachableError } from '@/lib/errors';
 import { rejectAfterTimeout, TimeoutError } from '@/lib/timeout';
 
 import type { Database, ListQuery, Observer, Unsubscribe } from './types';
@@ -36,6 +37,10 @@ function buildQuery<Name extends CollectionName>(firestore: Firestore, list: Lis
 
 function readDocument<Name extends CollectionName>(snapshot: QueryDocumentSnapshot): Collections[Name] {
   return snapshot.data() as Collections[Name];
+}
+
+function convertListenerError(error: FirestoreError): Error {
+  return error.code === 'permission-denied' ? new PermissionDeniedError(error) : error;
 }
 
 export function createDatabase(firestore: Firestore): Database {
@@ -71,7 +76,7 @@ export function createDatabase(firestore: Firestore): Database {
         doc(firestore, collectionName, id.replaceAll('/', '%2F')),
         LISTEN_OPTIONS,
         skipCachedSnapshots((snapshot) => onData(snapshot.exists() ? readDocument<Name>(snapshot) : null)),
-        onError,
+        (error) => onError(convertListenerError(error)),
       );
     },
 
@@ -83,7 +88,7 @@ export function createDatabase(firestore: Firestore): Database {
         buildQuery(firestore, list),
         LISTEN_OPTIONS,
         skipCachedSnapshots((snapshot) => onData(snapshot.docs.map(readDocument<Name>))),
-        onError,
+        (error) => onError(convertListenerError(error)),
       );
     },
 
@@ -100,8 +105,8 @@ export function createDatabase(firestore: Firestore): Database {
       return () => disconnectListeners.delete(listener);
     },
 
-    reconnect(): void {
-      if (!isConnected) void disableNetwork(firestore).then(() => enableNetwork(firestore));
+    reconnect({ force }: { force: boolean }): void {
+      if (force || !isConnected) void disableNetwork(firestore).then(() => enableNetwork(firestore));
     },
   };
 }

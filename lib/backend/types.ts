@@ -64,8 +64,8 @@ export interface Database {
   ): Promise<void>;
   /** Calls `listener` when listeners that were in sync lose their connection. */
   onDisconnect(listener: () => void): Unsubscribe;
-  /** Reconnects disconnected listeners without waiting for their back-off. */
-  reconnect(): void;
+  /** Reconnects without waiting for the back-off. Without `force`, only if the listeners are out of sync. */
+  reconnect(options: { force: boolean }): void;
 }
 
 /** Rejects with a Refusal if the server declined, or an UnreachableError if the outcome is unknown. */

@@ -6,6 +6,7 @@ import {
   fillField,
   PASSWORD,
   pressButton,
+  readEmailedCode,
   signInWithPassword,
   signOut,
   submitEmailedCode,
@@ -47,6 +48,23 @@ test('changing the password needs the current one', async ({ backend, openApp })
   await pressButton(page, 'Save password');
   await expect(page.getByText('That isn’t your current password.')).toBeVisible();
   await fillField(page, 'Current password', 'previous-password');
+  await pressButton(page, 'Save password');
+
+  await signOut(page);
+  await signInWithPassword(page, user);
+  await expectTab(page, 'Home');
+});
+
+test('an unconfirmed account resets its password by code without being signed out', async ({
+  backend,
+  openApp,
+}) => {
+  const user = await createUser(backend, { emailVerified: false, password: 'forgotten-password' });
+  const page = await openApp({ user, path: '/profile/password' });
+
+  await pressButton(page, 'Use an emailed code instead');
+  await fillField(page, '6-digit code', await readEmailedCode(user.email));
+  await fillField(page, 'New password', PASSWORD);
   await pressButton(page, 'Save password');
 
   await signOut(page);

@@ -2,6 +2,7 @@ import { CAR_PARK_POSITION, createScenario, createUser } from '@/test/support/fi
 
 import {
   completeOnboarding,
+  expectSignInScreen,
   expectTab,
   fillField,
   PASSWORD,
@@ -102,12 +103,19 @@ test('a forgotten password is replaced after a code, and the old one is refused 
   await expectTab(page, 'Home');
 });
 
-test('a code sign-in to an unconfirmed account offers a new password', async ({ backend, page }) => {
-  const { email } = await createUser(backend, { emailVerified: false, password: PASSWORD });
+test('a code sign-in to an unconfirmed account offers a new password and ends its other sign-in', async ({
+  backend,
+  openApp,
+  page,
+}) => {
+  const user = await createUser(backend, { emailVerified: false, password: PASSWORD });
+  const otherPage = await openApp({ user });
+  await expectTab(otherPage, 'Home');
 
-  await signInWithCode(page, email);
+  await signInWithCode(page, user.email);
 
   await expect(page.getByText(/we removed its old password/)).toBeVisible();
   await pressButton(page, 'Not now');
   await expectTab(page, 'Home');
+  await expectSignInScreen(otherPage);
 });

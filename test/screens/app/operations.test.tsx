@@ -5,6 +5,7 @@ import { Text } from 'react-native';
 import { Refusal } from '@/domain/refusal';
 import { useIsOnline } from '@/hooks/useConnectivity';
 import { useOperationMutation } from '@/hooks/useOperation';
+import { subscribeToConnectivity } from '@/lib/connectivity';
 import { UnreachableError } from '@/lib/errors';
 import { buildUser, renderApp } from '@/test/support/renderApp';
 
@@ -47,6 +48,18 @@ test('an unreachable server counts as offline', async () => {
   fireEvent.press(button);
 
   expect(await screen.findByText('error, isOnline=false')).toBeOnTheScreen();
+});
+
+test('one failed call leaves the app online while the server still answers', async () => {
+  const { button } = await renderPayButton(jest.fn().mockRejectedValue(new UnreachableError()));
+  const onConnectivityChange = jest.fn();
+  const unsubscribe = subscribeToConnectivity(onConnectivityChange);
+
+  fireEvent.press(button);
+
+  await screen.findByText('error, isOnline=true');
+  unsubscribe();
+  expect(onConnectivityChange).not.toHaveBeenCalled();
 });
 
 test('a revoked sign-in returns to Sign in', async () => {

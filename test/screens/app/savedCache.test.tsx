@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
+import { DAY_MS } from '@/domain/time';
 import { useLiveDocument } from '@/hooks/useLiveQuery';
 import { useSession } from '@/hooks/useSession';
 import phoneCache from '@/test/fixtures/phoneCache.json';
@@ -66,6 +67,16 @@ test.each([
   expect(await screen.findByText('customer: ABC123')).toBeOnTheScreen();
   await waitForSavedText('ABC123');
   consoleSpies.forEach((spy) => spy.mockRestore());
+});
+
+test('data saved under a clock that was a day ahead is still refreshed', async () => {
+  const dateNow = jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + DAY_MS);
+  await saveCache();
+  dateNow.mockRestore();
+
+  await renderApp({ documents: { cars: [{ id: 'car-1', plate: 'XYZ789' }] }, element: <Plate /> });
+
+  expect(await screen.findByText('customer: XYZ789')).toBeOnTheScreen();
 });
 
 test('a cache of another format version is discarded', async () => {
