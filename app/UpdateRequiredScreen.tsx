@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import { Wordmark } from '@/components/ui/brand/Wordmark';
+import { openExternalUrl } from '@/components/ui/openExternalUrl';
 import { EmptyState, Screen, type Action } from '@/components/ui/primitives';
 import { STORE_URL } from '@/lib/appInfo';
 
 function createUpdateAction(storeUrl: string): Action {
-  return { label: 'Update Brimful', onPress: () => void Linking.openURL(storeUrl) };
+  return { label: 'Update Brimful', onPress: () => openExternalUrl(storeUrl) };
 }
 
 export function UpdateRequiredScreen(): ReactElement {

@@ -1,16 +1,11 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
-import { ArticleList } from '@/components/ui/account/ArticleList';
-import { ListGroup, ListRow, Screen, showToast } from '@/components/ui/primitives';
+import { openExternalUrl } from '@/components/ui/openExternalUrl';
+import { ListGroup, ListRow, Screen, Section } from '@/components/ui/primitives';
 import { useSession } from '@/hooks/useSession';
 import { useSettings } from '@/hooks/useSettings';
 
 import { HELP_ARTICLES } from './content/help';
-
-function openContactLink(url: string): void {
-  Linking.openURL(url).catch(() => showToast('This device has no app for that.', 'error'));
-}
 
 export function HelpScreen(): ReactElement {
   const { role } = useSession();
@@ -24,7 +19,7 @@ export function HelpScreen(): ReactElement {
               icon="mail-outline"
               title="Email us"
               subtitle={supportEmail}
-              onPress={() => openContactLink(`mailto:${supportEmail}`)}
+              onPress={() => openExternalUrl(`mailto:${supportEmail}`)}
             />
           )}
           {Boolean(supportPhone) && (
@@ -32,12 +27,18 @@ export function HelpScreen(): ReactElement {
               icon="call-outline"
               title="Call us"
               subtitle={supportPhone}
-              onPress={() => openContactLink(`tel:${supportPhone.replace(/[^\d+]/g, '')}`)}
+              onPress={() => openExternalUrl(`tel:${supportPhone.replace(/[^\d+]/g, '')}`)}
             />
           )}
         </ListGroup>
       )}
-      <ArticleList articles={HELP_ARTICLES[role]} />
+      <Section title="Common questions">
+        <ListGroup>
+          {HELP_ARTICLES[role].map(({ title, body }) => (
+            <ListRow key={title} title={title} subtitle={body} />
+          ))}
+        </ListGroup>
+      </Section>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import 'leaflet/dist/leaflet.css';
+import './leafletTheme.css';
 
 import * as L from 'leaflet';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
@@ -61,6 +62,11 @@ export function BrowserMapView(props: MapViewProps): ReactElement {
     return () => void map?.removeLayer(content).off('click', handleClick);
   }, [props, theme]);
 
+  const cssVariables = {
+    '--map-border': theme.colors.border,
+    '--map-surface': theme.colors.card,
+    '--map-text': theme.colors.text,
+  };
   return (
     <View
       onLayout={({ nativeEvent: { layout } }) => setArea(layout.width * layout.height)}
@@ -70,7 +76,7 @@ export function BrowserMapView(props: MapViewProps): ReactElement {
         ref={containerRef}
         role="group"
         aria-label={props.accessibilityLabel}
-        style={{ position: 'absolute', inset: 0, background: theme.colors.mutedFill }}
+        style={{ position: 'absolute', inset: 0, background: theme.colors.mutedFill, ...cssVariables }}
       />
     </View>
   );

@@ -88,7 +88,7 @@ export class GridBackgroundLayer extends L.GridLayer {
   private readonly lineColor: string;
 
   constructor(lineColor: string) {
-    super({ opacity: 0.7 });
+    super();
     this.lineColor = lineColor;
   }
 

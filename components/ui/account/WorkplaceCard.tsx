@@ -30,7 +30,7 @@ export function WorkplaceCard({ company, invitation, onShareInvitation }: Workpl
         </Text>
       </Stack>
       {company.status === 'rejected' && (
-        <Banner tone="neutral" title="Why not" message={company.rejectionReason ?? undefined} />
+        <Banner tone="neutral" title="Reason" message={company.rejectionReason ?? undefined} />
       )}
       {company.status === 'approved' && (
         <>
