@@ -10,7 +10,7 @@ import type { ServiceArea } from './model/serviceArea';
 /** Rounded down, so that expanded bounds are never too small. */
 const KM_PER_DEGREE = 110;
 
-export interface Bounds {
+interface Bounds {
   south: number;
   west: number;
   north: number;

@@ -5,7 +5,7 @@ import { roundCoordinates } from './geo';
 import { Refusal } from './refusal';
 
 /** Keeps a service area's document, which every quote reads, under 250 KB. */
-export const MAX_BOUNDARY_POINTS = 10_000;
+const MAX_BOUNDARY_POINTS = 10_000;
 
 const NO_POLYGON_MESSAGE = 'Use a GeoJSON Polygon or MultiPolygon, or a Feature that holds one.';
 

@@ -10,7 +10,7 @@ import { DAY_MS } from '../time';
 
 export const STATION_RADIUS_KM = 5;
 export const MIN_STATION_COUNT = 3;
-export const MAX_STATION_COUNT = 8;
+const MAX_STATION_COUNT = 8;
 
 export type AreaAverage = Pick<LocalPrices, 'avgCentsPerLitre' | 'stations'>;
 

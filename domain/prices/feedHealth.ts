@@ -5,7 +5,7 @@ import { HOUR_MS } from '../time';
 /** Half of a price's lifetime, so that an admin can act before ordering stops. */
 const STALE_AFTER_HOURS = 12;
 
-export interface FeedProblem {
+interface FeedProblem {
   title: string;
   detail: string;
 }

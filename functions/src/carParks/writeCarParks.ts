@@ -14,7 +14,7 @@ export interface CarParkChange {
 }
 
 /** Writes each car park with its directory entry. Does not read. */
-export function writeCarParks(db: Firestore, transaction: Transaction, carParks: CarPark[]): void {
+function writeCarParks(db: Firestore, transaction: Transaction, carParks: CarPark[]): void {
   for (const carPark of carParks) transaction.set(getReference(db, 'carParks', carPark.id), carPark);
   writeDirectoryEntries(db, transaction, carParks);
 }

@@ -1,0 +1,83 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import range from 'lodash/range';
+
+import { mapGrades } from '@/domain/model/fuel';
+import { DEFAULT_AREA_SETTINGS, DEFAULT_DISPATCH_SETTINGS } from '@/domain/model/serviceArea';
+import { UnreachableError } from '@/lib/errors';
+import { buildCarPark } from '@/test/support/documentBuilders';
+import { buildSquare, SYDNEY_CENTRE } from '@/test/support/priceBuilders';
+import { buildUser, renderApp } from '@/test/support/renderApp';
+
+const AREA = {
+  ...DEFAULT_AREA_SETTINGS,
+  id: 'sydney',
+  city: 'Sydney',
+  polygon: JSON.stringify({ type: 'MultiPolygon', coordinates: [buildSquare().coordinates] }),
+  timezone: 'Australia/Sydney',
+  active: true,
+  listPrices: mapGrades(() => 210),
+  dispatch: { ...DEFAULT_DISPATCH_SETTINGS, depot: SYDNEY_CENTRE },
+};
+const CSV = ['name,lat,lng', ...range(500).map((index) => `Site ${index},-33.85,151.2`)].join('\n');
+const BATCH_COUNTS = { addedCount: 250, updatedCount: 0, unchangedCount: 0, outsideCount: 0 };
+
+function renderSetup(path, { operations = {}, carParks = [], fileText = '' } = {}) {
+  return renderApp({
+    user: buildUser({ role: 'admin' }),
+    path: `setup/${path}`,
+    documents: { serviceAreas: [AREA], carParks },
+    operations: {
+      getPriceCoverage: () => ({ averages: mapGrades(() => null), stationCounts: {} }),
+      ...operations,
+    },
+    services: { files: { pickTextFile: async () => ({ name: 'file.txt', text: fileText }) } },
+  });
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function startImport(importCarParks) {
+  await renderSetup('car-parks/import', { fileText: CSV, operations: { importCarParks } });
+  await pressButton('Choose a CSV file');
+  await pressButton('Import 500 car parks');
+}
+
+// FlatList renders its later rows on a timer.
+jest.useFakeTimers();
+
+test('an import shows its progress', async () => {
+  await startImport(jest.fn(() => new Promise(() => {})).mockResolvedValueOnce(BATCH_COUNTS));
+  await waitFor(() => expect(screen.getByLabelText('Import progress')).toHaveAccessibilityValue({ now: 50 }));
+});
+
+test('an interrupted import says where it stopped and can be retried', async () => {
+  await startImport(jest.fn().mockRejectedValue(new UnreachableError()).mockResolvedValueOnce(BATCH_COUNTS));
+  expect(await screen.findByText('Stopped after 250 rows')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Import 500 car parks' })).toBeEnabled();
+});
+
+test('a file that is not GeoJSON leaves the boundary as it was', async () => {
+  await renderSetup('city?serviceAreaId=sydney', { fileText: CSV });
+  await pressButton('Choose a GeoJSON file');
+  expect(await screen.findByText(/isn’t valid GeoJSON/)).toBeOnTheScreen();
+  expect(screen.getByText(/The boundary shown has 5 points/)).toBeOnTheScreen();
+});
+
+test('saving a city that was already open does not offer the waitlist email again', async () => {
+  await renderSetup('city?serviceAreaId=sydney', { operations: { saveServiceArea: () => undefined } });
+  await pressButton('Save city');
+  await waitFor(() => expect(screen.queryByText('Save city')).not.toBeOnTheScreen());
+  expect(screen.queryByText('Send the email')).not.toBeOnTheScreen();
+});
+
+test('a long list of car parks renders only its first rows', async () => {
+  const carParks = range(100).map((index) => ({
+    ...buildCarPark({ id: `site-${index}`, name: `Site ${index}`, serviceAreaId: AREA.id }),
+    active: true,
+  }));
+  await renderSetup('car-parks', { carParks });
+  expect(await screen.findByText('100 car parks in Sydney')).toBeOnTheScreen();
+  expect(screen.getAllByText('Open').length).toBeLessThan(50);
+});
