@@ -24,9 +24,14 @@ export function insertStop(
   const best: Insertion = { route: null, index: 0, addedMinutes: Infinity };
   // A random first route spreads ties, which are common among jobs in one car park.
   const offset = random ? Math.floor(random() * routes.length) : 0;
+  // Empty routes with the same origin and shift offer the same position, so one stands for all.
+  let emptyRoute: Route | undefined;
   for (let count = 0; count < routes.length && best.addedMinutes > 0; count++) {
     const route = routes[(offset + count) % routes.length]!;
-    if (route.hasStockFor(stop)) improveInsertion(best, route, stop, random);
+    const isEmpty = route.stops.length === 0;
+    if ((isEmpty && emptyRoute?.hasSameOriginAndShift(route)) || !route.hasStockFor(stop)) continue;
+    if (isEmpty) emptyRoute = route;
+    improveInsertion(best, route, stop, random);
   }
   if (best.route) solution.splice(best.route, best.index, 0, [stop]);
   return best.route !== null;

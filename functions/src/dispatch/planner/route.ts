@@ -58,6 +58,12 @@ export class Route {
     return Math.max(arrivalTime, stop.windowStart) <= this.getDeadline(stop);
   }
 
+  hasSameOriginAndShift(other: Route): boolean {
+    return (
+      this.origin === other.origin && this.shiftStart === other.shiftStart && this.shiftEnd === other.shiftEnd
+    );
+  }
+
   hasStockFor(stop: Stop): boolean {
     for (const { gradeIndex, litres } of stop.demands) {
       if (litres > (this.spareLitres[gradeIndex] ?? 0) + EPSILON) return false;
