@@ -1,0 +1,65 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { DEFAULT_DISPATCH_SETTINGS } from '@/domain/model/serviceArea';
+import { Refusal } from '@/domain/refusal';
+import { buildCar, buildOrder } from '@/test/support/documentBuilders';
+import { buildUser, renderApp } from '@/test/support/renderApp';
+
+function buildArea(id: string, city: string) {
+  return {
+    id,
+    city,
+    active: true,
+    dispatch: { ...DEFAULT_DISPATCH_SETTINGS, depot: { lat: -33.9, lng: 151.2 } },
+  };
+}
+
+function renderBoard(operations = {}) {
+  return renderApp({
+    user: buildUser({ role: 'admin' }),
+    path: 'dispatch?serviceAreaId=sydney',
+    documents: {
+      serviceAreas: [buildArea('perth', 'Perth'), buildArea('sydney', 'Sydney')],
+      users: [buildUser({ id: 'driver-1', role: 'driver', name: 'Sam Okafor', serviceAreaIds: ['sydney'] })],
+      orders: [
+        buildOrder({ id: 'order-1', serviceAreaId: 'sydney', car: buildCar({ plate: 'SYD111' }) }),
+        buildOrder({ id: 'order-2', serviceAreaId: 'perth', car: buildCar({ plate: 'PER222' }) }),
+      ],
+    },
+    operations: { getDispatchWindows: () => [], ...operations },
+  });
+}
+
+async function assignOrderToSam() {
+  fireEvent.press(await screen.findByRole('checkbox', { name: /SYD111/ }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Assign 1 order' }));
+  fireEvent.press(await screen.findByRole('radio', { name: /Sam Okafor/ }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Assign to Sam' }));
+}
+
+test('the city filter shows only that city’s orders', async () => {
+  await renderBoard();
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Perth' }));
+
+  expect(await screen.findByText('PER222')).toBeOnTheScreen();
+  expect(screen.queryByText('SYD111')).toBeNull();
+});
+
+test('a successful assignment clears the selection', async () => {
+  await renderBoard({ assignOrders: () => ({ assignedCount: 1, skipped: [] }) });
+
+  await assignOrderToSam();
+
+  await waitFor(() => expect(screen.getByRole('checkbox', { name: /SYD111/ })).not.toBeChecked());
+});
+
+test('a refused assignment shows its reason in the sheet', async () => {
+  await renderBoard({
+    assignOrders: () => Promise.reject(new Refusal('notFound', 'We couldn’t find that driver.')),
+  });
+
+  await assignOrderToSam();
+
+  expect(await screen.findByText('We couldn’t find that driver.')).toBeOnTheScreen();
+});
