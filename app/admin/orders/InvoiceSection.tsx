@@ -26,7 +26,7 @@ export function InvoiceSection({ order, now }: OrderSectionProps): ReactElement 
               icon="document-text-outline"
               tone={index === 0 ? 'primary' : 'neutral'}
               title={invoice.number}
-              subtitle={`${index === 0 ? 'Current' : 'Replaced'} · ${formatCents(invoice.totalCents)} · ${formatDateTime(invoice.issuedAt, invoice.utcOffsetMinutes, now)}`}
+              subtitle={`${index === 0 ? 'Current' : 'Replaced'} · ${formatCents(invoice.totalCents)}\n${formatDateTime(invoice.issuedAt, invoice.utcOffsetMinutes, now)}`}
               onPress={() => shareInvoice(invoice)}
             />
           ))}

@@ -131,7 +131,9 @@ export function SearchScreen(): ReactElement {
       primary={
         <Screen
           title="Search"
-          banner={<SearchField label="Plate, email or reference" value={text} onChangeText={setText} />}
+          banner={
+            <SearchField label="Plate, email or reference" autoFocus value={text} onChangeText={setText} />
+          }
         >
           {renderBody()}
         </Screen>

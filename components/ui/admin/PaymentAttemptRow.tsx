@@ -41,7 +41,7 @@ export function PaymentAttemptRow({
       icon={icon}
       tone={tone}
       title={TYPE_LABELS[attempt.type]}
-      subtitle={`${outcome} · ${timeLabel}`}
+      subtitle={`${outcome}\n${timeLabel}`}
       value={formatCents(attempt.amountCents)}
     />
   );
