@@ -87,5 +87,5 @@ test('reports show the period’s figures and the waitlist, and export a matchin
   await page.getByRole('button', { name: 'Export CSV' }).click();
   const csv = await readFile(await (await downloadPromise).path(), 'utf8');
   expect(csv).toMatch(/^\ufeff"Date",/);
-  expect(csv).toMatch(/"Total",.*,38\.5,80\.08,6\.99,0,87\.07,87\.07,0,0,0,0,0$/);
+  expect(csv).toMatch(/"Total",.*,38\.5,80\.08,6\.99,0,87\.07,87\.07,0,0,0,0,0,0$/);
 });

@@ -4,6 +4,8 @@ import Papa from 'papaparse';
 import { setUpBackend } from '../support/backend';
 import {
   addCard,
+  completeOrder,
+  createArrivedOrder,
   createCar,
   createScenario,
   createUser,
@@ -68,6 +70,7 @@ describe('reconciliation', () => {
         'Waived ($)': 0,
         'Awaiting approval ($)': 0,
         'In progress ($)': 0,
+        'Litres written off': 0,
       },
     ]);
   });
@@ -100,6 +103,26 @@ describe('reconciliation', () => {
         owingCents: 8707,
         awaitingApprovalCents: 2080,
       },
+    ]);
+  });
+
+  test('written-off fuel is listed apart from billed litres', async () => {
+    const scenario = await createScenario(backend);
+    const order = await createArrivedOrder(scenario);
+    await backend.call(scenario.admin, 'cancelOrderAsAdmin', {
+      orderId: order.id,
+      reason: 'At your request',
+    });
+    await completeOrder(scenario, order);
+    const [{ id: conflictId }] = await backend.listDocuments('conflicts');
+    await backend.call(scenario.admin, 'resolveConflict', {
+      conflictId,
+      decision: 'writeOff',
+      reason: 'Our mistake',
+    });
+
+    expect(parseCsv(await exportReconciliation(scenario)).rows).toMatchObject([
+      { Status: 'Cancelled', Litres: 0, 'Billed ($)': 0, 'Litres written off': 38.5 },
     ]);
   });
 

@@ -15,11 +15,19 @@ import { getCollection, readQuery } from '../core/firestore';
 import type { Services } from '../core/services';
 import { createCsvRow, formatCsv, type CsvColumns, type CsvRow } from './csv';
 import { calculateOrderTotals } from './orderTotals';
+import { readWrittenOffCentilitres } from './writeOffs';
 
 /** Keeps the file within a callable's response size and timeout. */
 const MAX_EXPORT_ORDERS = 50_000;
 
-const COLUMNS: CsvColumns<{ order: Order; totals: OrderTotals; city: string }> = {
+interface ReconciledOrder {
+  order: Order;
+  totals: OrderTotals;
+  city: string;
+  writtenOffCentilitres: number;
+}
+
+const COLUMNS: CsvColumns<ReconciledOrder> = {
   texts: {
     Date: ({ order }) => order.serviceDate,
     Reference: ({ order }) => order.reference,
@@ -42,6 +50,7 @@ const COLUMNS: CsvColumns<{ order: Order; totals: OrderTotals; city: string }> =
     'Waived ($)': ({ totals }) => totals.waivedCents,
     'Awaiting approval ($)': ({ totals }) => totals.awaitingApprovalCents,
     'In progress ($)': ({ totals }) => totals.inProgressCents,
+    'Litres written off': ({ writtenOffCentilitres }) => writtenOffCentilitres,
   },
 };
 
@@ -64,6 +73,7 @@ export async function exportReconciliation(
     throw new Refusal('limitExceeded', `That’s over ${limit}. Choose one city or fewer days.`);
   }
 
+  const writeOffsByOrderId = await readWrittenOffCentilitres(db, { startDate, endDate });
   // One query per date, so that only one day's documents are in memory at a time.
   const rows: CsvRow[] = [];
   for (const date of listDates({ startDate, endDate })) {
@@ -71,7 +81,10 @@ export async function exportReconciliation(
     const finalOrders = orders.filter((order) => !isOpenStatus(order.status));
     for (const order of sortBy(finalOrders, 'windowStart', 'createdAt')) {
       const city = citiesByAreaId.get(order.serviceAreaId) ?? '';
-      rows.push(createCsvRow(COLUMNS, { order, totals: calculateOrderTotals(order), city }));
+      const writtenOffCentilitres = writeOffsByOrderId.get(order.id) ?? 0;
+      rows.push(
+        createCsvRow(COLUMNS, { order, totals: calculateOrderTotals(order), city, writtenOffCentilitres }),
+      );
     }
   }
   return {
