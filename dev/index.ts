@@ -12,8 +12,8 @@ import { SheetHost } from './app/sheetHost';
 /* eslint-disable @typescript-eslint/no-require-imports -- each runtime loads only on its own platform. */
 const runtime: Runtime =
   Platform.OS === 'web'
-    ? require('./app/browserRuntime').browserRuntime
-    : require('./app/phoneRuntime').phoneRuntime;
+    ? (require('./app/browserRuntime') as typeof import('./app/browserRuntime')).browserRuntime
+    : (require('./app/phoneRuntime') as typeof import('./app/phoneRuntime')).phoneRuntime;
 /* eslint-enable @typescript-eslint/no-require-imports */
 
 const backend = createEmulatorBackend(runtime);

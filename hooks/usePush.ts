@@ -14,7 +14,7 @@ const PUSH_TOKEN_QUERY_KEY = ['pushToken'];
 /** Saved in place of a token once the user has declined. */
 const DECLINED = '';
 
-export type PushStatus = 'unavailable' | 'loading' | 'unanswered' | 'enabled' | 'disabled';
+type PushStatus = 'unavailable' | 'loading' | 'unanswered' | 'enabled' | 'disabled';
 
 function getPushTokenKey(userId: string): string {
   return getUserStorageKey(userId, 'pushToken:v1');

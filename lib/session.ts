@@ -6,7 +6,7 @@ import { openUserCache, type UserCache } from '@/lib/queryCache';
 import type { KeyValueStorage } from '@/lib/services/device';
 import { clearUserStorage } from '@/lib/userStorage';
 
-export interface Session extends AuthUser {
+interface Session extends AuthUser {
   role: Role;
 }
 

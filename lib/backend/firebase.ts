@@ -11,7 +11,7 @@ import { createCall } from './call';
 import { createDatabase } from './database';
 import type { Backend } from './types';
 
-export interface FirebaseClients {
+interface FirebaseClients {
   auth: Auth;
   firestore: Firestore;
   functions: Functions;

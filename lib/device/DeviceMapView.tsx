@@ -51,7 +51,12 @@ function MarkerIcon({ marker, isSelected }: { marker: MapMarker; isSelected: boo
   );
 }
 
-export function DeviceMapView(props: MapViewProps): ReactElement {
+interface DeviceMapViewProps extends MapViewProps {
+  /** Uses Apple Maps instead of Google Maps on iOS. */
+  usesPlatformProvider?: boolean;
+}
+
+export function DeviceMapView(props: DeviceMapViewProps): ReactElement {
   const { markers, routes, outlines, pin, selectedMarkerId, onMarkerPress, onMapPress } = props;
   const theme = useTheme();
   const mapStyles = useMapStyles();
@@ -72,7 +77,7 @@ export function DeviceMapView(props: MapViewProps): ReactElement {
       <MapView
         ref={mapRef}
         accessibilityLabel={props.accessibilityLabel}
-        provider={PROVIDER_GOOGLE}
+        provider={props.usesPlatformProvider ? undefined : PROVIDER_GOOGLE}
         initialRegion={toRegion({ south, west, north, east })}
         userInterfaceStyle={theme.isDark ? 'dark' : 'light'}
         toolbarEnabled={false}

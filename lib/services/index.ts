@@ -16,7 +16,7 @@ export interface DeviceServices {
 }
 
 /** Each is null when the build has no provider, and its feature then says that it is unavailable. */
-export interface ProviderServices {
+interface ProviderServices {
   billing: Billing | null;
   push: Push | null;
   cardEntry: CardEntry | null;

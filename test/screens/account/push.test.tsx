@@ -21,7 +21,7 @@ function createPush(registration) {
 async function turnOnPush(push) {
   const operations = { registerPushToken: jest.fn(), unregisterPushToken: jest.fn() };
   const { backend } = await renderApp({ path: 'notifications', operations, services: { push } });
-  fireEvent(await screen.findByRole('switch', { name: 'Push notifications' }), 'valueChange', true);
+  fireEvent(await screen.findByLabelText('Push notifications'), 'valueChange', true);
   return { backend, operations };
 }
 
@@ -52,7 +52,7 @@ test('turning notifications off unregisters the token', async () => {
   const { operations } = await turnOnPush(createPush(GRANTED));
   await screen.findByText('Updates are sent to this phone.');
 
-  fireEvent(screen.getByRole('switch', { name: 'Push notifications' }), 'valueChange', false);
+  fireEvent(screen.getByLabelText('Push notifications'), 'valueChange', false);
 
   await screen.findByText('Updates show in the app only.');
   expect(operations.unregisterPushToken).toHaveBeenCalledWith({ token: 'device-token' });
