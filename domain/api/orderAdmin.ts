@@ -61,6 +61,8 @@ export const orderAdminOperations = {
   },
   /** Retries an owing amount on the customer's default card, or a refund that the provider declined. */
   retryPayment: { access: 'admin', input: orderActionSchema, result: NO_RESULT },
+  /** Closes a refund that the provider declined and that was then paid another way. */
+  recordManualRefund: { access: 'admin', input: orderActionSchema, result: NO_RESULT },
   waiveOwing: { access: 'admin', input: orderActionSchema, result: NO_RESULT },
   resolveConflict: {
     access: 'admin',

@@ -55,6 +55,8 @@ export interface OrderPayment {
   awaitingApprovalCents: number;
   /** A refund that the provider declined. It is not retried until an admin asks. */
   failedRefundCents: number;
+  /** Declined refunds that an admin then paid outside the provider, such as by bank transfer. */
+  manualRefundCents: number;
   /** Set by a declined collection, which is not retried until the customer or an admin asks. */
   declineMessage: string | null;
   attemptCount: number;

@@ -55,7 +55,7 @@ export function getCapturedCents(payment: OrderPayment): number {
 }
 
 export function getRefundedCents(payment: OrderPayment): number {
-  return sumBy(payment.collected, 'refundedCents');
+  return sumBy(payment.collected, 'refundedCents') + payment.manualRefundCents;
 }
 
 export function getPaidCents(payment: OrderPayment): number {

@@ -46,8 +46,9 @@ function resolveAttentionItem(world: World, { kind, orderId, subjectId }) {
         orderId,
         decision: world.sampleItem(['approve', 'waive']),
       });
-    case 'owing':
     case 'refundFailed':
+      return sendAdminCall(world, world.sampleItem(['retryPayment', 'recordManualRefund']), { orderId });
+    case 'owing':
       return sendAdminCall(world, world.sampleItem(['retryPayment', 'waiveOwing']), { orderId });
     case 'noPhoto':
     case 'zeroLitres':

@@ -11,11 +11,9 @@ export function calculateExpectedTotalCents(order) {
   return fuelCents + (order.feeFromCredit ? 0 : 699) + adjustmentCents;
 }
 
-/** What the processor has taken for `order`, less what it has refunded. */
-export function sumProcessorPaidCents(order, processorSources) {
+/** What the processor has taken for `order`, less its refunds and those paid another way. */
+export function sumPaidCents(order, processorSources) {
   const paymentIds = order.payment.collected.map((payment) => payment.paymentId);
-  return sumBy(
-    processorSources.filter((source) => paymentIds.includes(source.id)),
-    'availableCents',
-  );
+  const payments = processorSources.filter((source) => paymentIds.includes(source.id));
+  return sumBy(payments, 'availableCents') - order.payment.manualRefundCents;
 }

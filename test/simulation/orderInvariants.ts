@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { isOpenStatus } from '@/domain/orders/status';
 import { DAY_MS } from '@/domain/time';
 
-import { calculateExpectedTotalCents, sumProcessorPaidCents } from './expectedAmounts';
+import { calculateExpectedTotalCents, sumPaidCents } from './expectedAmounts';
 
 function findPriceCap(priceHistory, timestamp) {
   const { listPrice, averagePrice, observedAt } = priceHistory.findLast(({ from }) => from <= timestamp);
@@ -13,7 +13,7 @@ function findPriceCap(priceHistory, timestamp) {
 export const ORDER_INVARIANTS = {
   'paid + owing + waived + awaiting approval equals the total'(order, { processorSources }) {
     const { owingCents, waivedCents, awaitingApprovalCents, failedRefundCents } = order.payment;
-    const paidCents = sumProcessorPaidCents(order, processorSources) - failedRefundCents;
+    const paidCents = sumPaidCents(order, processorSources) - failedRefundCents;
     assert.equal(
       paidCents + owingCents + waivedCents + awaitingApprovalCents,
       calculateExpectedTotalCents(order),

@@ -7,7 +7,7 @@ import assert from 'node:assert/strict';
 
 import { isOpenStatus } from '@/domain/orders/status';
 
-import { calculateExpectedTotalCents, sumProcessorPaidCents } from './expectedAmounts';
+import { calculateExpectedTotalCents, sumPaidCents } from './expectedAmounts';
 
 function assertSameIds(actualIds, expectedIds) {
   assert.equal(xor(actualIds, expectedIds).join(', '), '');
@@ -90,7 +90,7 @@ export const SYSTEM_INVARIANTS = {
       assert.equal(getTotal('billedCents'), sumBy(dayOrders, calculateExpectedTotalCents));
       assert.equal(
         getTotal('capturedCents') - getTotal('refundedCents'),
-        sumBy(dayOrders, (order) => sumProcessorPaidCents(order, processorSources)),
+        sumBy(dayOrders, (order) => sumPaidCents(order, processorSources)),
       );
     }
   },

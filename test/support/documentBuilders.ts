@@ -138,6 +138,7 @@ export function buildOrder({ payment, ...overrides }: OrderOverrides = {}): Orde
       waivedCents: 0,
       awaitingApprovalCents: 0,
       failedRefundCents: 0,
+      manualRefundCents: 0,
       declineMessage: null,
       attemptCount: 1,
       pendingAttemptId: null,

@@ -36,20 +36,32 @@ export function OwingButtons({ order }: { order: Order }): ReactElement {
   );
 }
 
-export function RetryRefundButton({ order }: { order: Order }): ReactElement {
+export function FailedRefundButtons({ order }: { order: Order }): ReactElement {
   const refundAmount = formatCents(order.payment.failedRefundCents);
   return (
-    <StaffActionButton
-      label="Retry refund"
-      variant="secondary"
-      operation="retryPayment"
-      initialValues={{ orderId: order.id }}
-      title="Send the refund again?"
-      message="It goes back to the card that paid."
-      confirmLabel={`Refund ${refundAmount}`}
-      successMessage="Refund sent to the bank"
-      reasonField={{ suggestions: ['Checked with the payment provider'] }}
-    />
+    <>
+      <StaffActionButton
+        label="Retry refund"
+        variant="secondary"
+        operation="retryPayment"
+        initialValues={{ orderId: order.id }}
+        title="Send the refund again?"
+        message="It goes back to the card that paid."
+        confirmLabel={`Refund ${refundAmount}`}
+        successMessage="Refund sent to the bank"
+        reasonField={{ suggestions: ['Checked with the payment provider'] }}
+      />
+      <StaffActionButton
+        label="Paid another way"
+        operation="recordManualRefund"
+        initialValues={{ orderId: order.id }}
+        title={`Have you paid back ${refundAmount}?`}
+        message="This records the refund as made. Brimful sends no money."
+        confirmLabel="Record refund"
+        successMessage="Refund recorded"
+        reasonField={{ suggestions: ['Paid by bank transfer'] }}
+      />
+    </>
   );
 }
 

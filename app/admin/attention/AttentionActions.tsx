@@ -16,7 +16,7 @@ import { CompanyDecisionButtons } from '../actions/CompanyDecisionButtons';
 import { CorrectLitresButton } from '../actions/CorrectLitresButton';
 import { GoodwillButton, ResolveStoreRefundButton } from '../actions/creditActions';
 import { CallDriverButton, CancelOrderButton, ClearFlagButton, ReplyButton } from '../actions/orderActions';
-import { ExcessLitresButtons, OwingButtons, RetryRefundButton } from '../actions/paymentActions';
+import { ExcessLitresButtons, OwingButtons, FailedRefundButtons } from '../actions/paymentActions';
 import { RefundButton } from '../actions/RefundButton';
 import { AssignButton } from '../dispatch/AssignButton';
 
@@ -31,7 +31,7 @@ function OrderAttentionActions({ kind, subjectId, order }: OrderAttentionActions
     case 'owing':
       return <OwingButtons order={order} />;
     case 'refundFailed':
-      return <RetryRefundButton order={order} />;
+      return <FailedRefundButtons order={order} />;
     case 'conflict':
       return <ConflictButtons order={order} conflictId={subjectId} />;
     case 'noPhoto':

@@ -63,6 +63,7 @@ export function buildDraftOrder(request: ValidOrderRequest, now: number): Order 
       waivedCents: 0,
       awaitingApprovalCents: 0,
       failedRefundCents: 0,
+      manualRefundCents: 0,
       declineMessage: null,
       attemptCount: 0,
       pendingAttemptId: null,

@@ -49,6 +49,20 @@ async function createOwingOrder(scenario) {
   return order;
 }
 
+async function createFailedRefundOrder(scenario) {
+  const { backend, admin } = scenario;
+  const customer = await createUser(backend);
+  await addCard(backend, customer, 'declinesRefund');
+  const order = await deliverOrder({ ...scenario, customer, car: await createCar(backend, customer) });
+  await backend.call(admin, 'refundOrder', {
+    orderId: order.id,
+    requestId: 'refund',
+    amountCents: 699,
+    reason: 'Late.',
+  });
+  return order;
+}
+
 async function createStoreRefundItem({ backend, customer }) {
   const batch = backend.db.batch();
   raiseAttention(backend.services, batch, {
@@ -65,7 +79,11 @@ async function createStoreRefundItem({ backend, customer }) {
 async function createExampleData(backend: Backend) {
   const scenario = await createScenario(backend);
   const { area, customer, driver } = scenario;
-  const orders = { ...(await createOrders(scenario)), owing: await createOwingOrder(scenario) };
+  const orders = {
+    ...(await createOrders(scenario)),
+    owing: await createOwingOrder(scenario),
+    failedRefund: await createFailedRefundOrder(scenario),
+  };
   const shiftInput = {
     serviceAreaId: area.id,
     endsAt: backend.clock.now() + 8 * HOUR_MS,

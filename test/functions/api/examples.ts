@@ -114,6 +114,7 @@ const ADMIN_SUPPORT: InputBuilders = {
   }),
   resolveExcessLitres: ({ orders }) => ({ orderId: orders.excess.id, decision: 'approve', reason }),
   retryPayment: ({ orders }) => ({ orderId: orders.owing.id, reason }),
+  recordManualRefund: ({ orders }) => ({ orderId: orders.failedRefund.id, reason }),
   waiveOwing: ({ orders }) => ({ orderId: orders.owing.id, reason }),
   resolveConflict: ({ conflict }) => ({ conflictId: conflict.id, decision: 'writeOff', reason }),
   clearOrderFlag: ({ orders }) => ({ orderId: orders.excess.id, flag: 'noPhoto', reason }),

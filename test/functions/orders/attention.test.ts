@@ -107,3 +107,11 @@ test('refundFailed is resolved by a retry that succeeds', async () => {
 
   await expectResolution('refundFailed', () => backend.call(scenario.admin, 'retryPayment', action));
 });
+
+test('refundFailed is resolved by recording a refund paid another way', async () => {
+  const scenario = await createScenario(backend, { cardBehaviour: 'declinesRefund' });
+  const action = { orderId: (await deliverOrder(scenario)).id, reason: 'Late' };
+  await backend.call(scenario.admin, 'refundOrder', { ...action, requestId: 'refund-1', amountCents: 699 });
+
+  await expectResolution('refundFailed', () => backend.call(scenario.admin, 'recordManualRefund', action));
+});
