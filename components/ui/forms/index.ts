@@ -1,3 +1,2 @@
-export { DiscardGuard } from './DiscardGuard';
 export { FormCheckbox, FormChipGroup, FormSelect, FormSwitchRow, FormTextField } from './fields';
 export { FormScreen } from './FormScreen';

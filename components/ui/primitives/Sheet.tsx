@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,6 +42,12 @@ export function Sheet({ isOpen, title, children, onClose }: SheetProps): ReactEl
   const isMotionReduced = useReducedMotion();
   if (!isOpen) return null;
 
+  /** A tap that is meant to dismiss the keyboard must not discard the text in the sheet. */
+  function handleScrimPress(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
   return (
     <Modal
       transparent
@@ -55,7 +61,7 @@ export function Sheet({ isOpen, title, children, onClose }: SheetProps): ReactEl
           style={[StyleSheet.absoluteFill, styles.scrim, !isMotionReduced && FADE_IN_ANIMATION]}
         />
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable aria-hidden tabIndex={-1} onPress={handleScrimPress} style={StyleSheet.absoluteFill} />
           <View style={[styles.container, { marginTop: insets.top + spacing.lg }]}>
             <BottomSheet
               accessible={false}
