@@ -4,7 +4,7 @@ const NEIGHBOUR_COUNT = 100;
 /** Travel minutes that one minute between two stops' windows counts as. */
 const WINDOW_GAP_WEIGHT = 0.2;
 
-export type NeighbourLookup = (stop: Stop) => readonly Stop[];
+type NeighbourLookup = (stop: Stop) => readonly Stop[];
 
 /** Returns a memoised lookup of the stops nearest to a stop in space and time, itself first. */
 export function createNeighbourLookup(stops: readonly Stop[]): NeighbourLookup {
