@@ -12,7 +12,6 @@ const transformedPackages = [
   'firebase',
   '@firebase',
   '@gorhom',
-  'sonner-native',
 ];
 
 function createNodeProject(name, setupFilesAfterEnv = []) {

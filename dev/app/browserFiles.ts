@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { toast } from 'sonner-native';
 
+import { showToast } from '@/components/ui/primitives';
 import type { FileService, TextFile } from '@/lib/services/device';
 
 function downloadFile(fileName: string, content: string, mimeType: string): void {
@@ -29,6 +29,6 @@ export const browserFiles: FileService = {
 
   async shareText(message: string): Promise<void> {
     await navigator.clipboard.writeText(message);
-    toast.success('Copied to the clipboard');
+    showToast('Copied to the clipboard');
   },
 };

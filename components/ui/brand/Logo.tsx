@@ -1,26 +1,16 @@
 import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import { Image } from 'react-native';
 
-import { logo } from '@/constants/logo';
 import { useTheme } from '@/constants/theme';
 
-interface LogoProps {
-  size?: number;
-  color?: 'primary' | 'onPrimary';
-}
-
-export function Logo({ size = 48, color = 'primary' }: LogoProps): ReactElement {
+export function Logo({ size }: { size: number }): ReactElement {
   const { colors } = useTheme();
   return (
-    <Svg aria-hidden width={size} height={size} viewBox={logo.viewBox}>
-      <Path
-        d={logo.outlinePath}
-        fill="none"
-        stroke={colors[color]}
-        strokeWidth={logo.strokeWidth}
-        strokeLinejoin="round"
-      />
-      <Path d={logo.fuelPath} fill={colors[color]} />
-    </Svg>
+    <Image
+      aria-hidden
+      source={require('@/assets/logo.png')}
+      tintColor={colors.primary}
+      style={{ width: size, height: size }}
+    />
   );
 }

@@ -1,44 +1,78 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { toast, Toaster } from 'sonner-native';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { textVariants } from '@/constants/fonts';
-import { radii, sizes } from '@/constants/layout';
-import { useTheme } from '@/constants/theme';
+import { durationsMs, radii, sizes, spacing } from '@/constants/layout';
+import { createStyles } from '@/constants/theme';
 
 import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
 
-export function showToast(message: string, tone: 'success' | 'error' | 'warning' | 'info' = 'success'): void {
-  toast[tone](message);
+const TOAST_ICONS = {
+  success: 'checkmark-circle',
+  error: 'alert-circle',
+  warning: 'warning',
+  info: 'information-circle',
+} as const;
+
+type ToastTone = keyof typeof TOAST_ICONS;
+
+export function showToast(message: string, tone: ToastTone = 'success'): void {
+  Toast.show({ type: 'card', props: { message, tone } satisfies ToastCardProps });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function ToastHost(): ReactElement {
-  const { colors, isDark } = useTheme();
-  const insets = useSafeAreaInsets();
+interface ToastCardProps {
+  message: string;
+  tone: ToastTone;
+}
+
+function ToastCard({ message, tone }: ToastCardProps): ReactElement {
+  const styles = useStyles();
   return (
-    <Toaster
-      position="top-center"
-      offset={insets.top + sizes.header}
-      theme={isDark ? 'dark' : 'light'}
-      visibleToasts={1}
-      icons={{
-        success: <Icon name="checkmark-circle" color="success" />,
-        error: <Icon name="alert-circle" color="error" />,
-        warning: <Icon name="warning" color="warning" />,
-        info: <Icon name="information-circle" color="info" />,
-      }}
-      toastOptions={{
-        toastContainerStyle: { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
-        style: {
-          borderRadius: radii.card,
-          borderWidth: 1,
-          borderColor: colors.border,
-          backgroundColor: colors.card,
-        },
-        titleStyle: { ...textVariants.smallStrong, fontWeight: 'normal', color: colors.text },
-      }}
+    <View style={styles.container}>
+      <Row style={styles.card}>
+        <Icon name={TOAST_ICONS[tone]} color={tone} />
+        <Text variant="smallStrong">{message}</Text>
+      </Row>
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  // A hidden toast is unmounted, so that screen readers cannot reach it.
+  card: ({ isVisible, props }: ToastConfigParams<ToastCardProps>) => isVisible && <ToastCard {...props} />,
+};
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + sizes.header}
+      animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : durationsMs.normal }}
     />
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  // Taps pass through, so a toast never blocks the control beneath it.
+  container: {
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'none',
+  },
+  card: {
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: [{ offsetX: 0, offsetY: 8, blurRadius: 16, spreadDistance: -8, color: colors.scrim }],
+  },
+}));
