@@ -58,7 +58,7 @@ export function getRefundedCents(payment: OrderPayment): number {
   return sumBy(payment.collected, 'refundedCents') + payment.manualRefundCents;
 }
 
-export function getPaidCents(payment: OrderPayment): number {
+function getPaidCents(payment: OrderPayment): number {
   return getCapturedCents(payment) - getRefundedCents(payment);
 }
 
