@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { customerAccountScreens } from '@/app/account/accountScreens';
 import { CustomerProfileScreen } from '@/app/account/CustomerProfileScreen';
 import { LinkedNavigationContainer } from '@/app/LinkedNavigationContainer';
-import { createTabOptions, renderTabBar, useTabScreenOptions } from '@/components/ui/navigation';
+import { createTabOptions, renderTabBar } from '@/components/ui/navigation';
 import { useAutomaticPurchaseRestore } from '@/hooks/useCredits';
 import { useOrderHistory } from '@/hooks/useOrders';
 import { useOrderDraftSync } from '@/hooks/usePlaceOrder';
@@ -30,7 +30,7 @@ const Tab = createBottomTabNavigator<CustomerTabParamList>();
 
 function CustomerTabs(): ReactElement {
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={useTabScreenOptions()}>
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions('Home', 'home')} />
       <Tab.Screen name="Orders" component={OrdersScreen} options={createTabOptions('Orders', 'receipt')} />
       <Tab.Screen name="Credits" component={CreditsScreen} options={createTabOptions('Credits', 'ticket')} />

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { accountScreens } from '@/app/account/accountScreens';
 import { ProfileScreen } from '@/app/account/ProfileScreen';
 import { LinkedNavigationContainer } from '@/app/LinkedNavigationContainer';
-import { createTabOptions, renderTabBar, useTabScreenOptions } from '@/components/ui/navigation';
+import { createTabOptions, renderTabBar } from '@/components/ui/navigation';
 import { getSignOutWarning } from '@/domain/jobs/outboxText';
 import { useOutboxContents } from '@/hooks/driver/useOutbox';
 
@@ -28,7 +28,7 @@ function DriverProfileScreen(): ReactElement {
 
 function DriverTabs(): ReactElement {
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={useTabScreenOptions()}>
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Jobs" component={JobsScreen} options={createTabOptions('Jobs', 'car')} />
       <Tab.Screen name="History" component={HistoryScreen} options={createTabOptions('History', 'time')} />
       <Tab.Screen

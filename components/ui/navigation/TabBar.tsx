@@ -5,23 +5,30 @@ import { View } from 'react-native';
 import { radii, sizes, spacing } from '@/constants/layout';
 import { createStyles } from '@/constants/theme';
 
-import { Wordmark } from '../brand/Wordmark';
-import { Stack } from '../primitives';
 import { TabButton } from './TabButton';
 
 const PILL_PADDING = 6;
 const PILL_HEIGHT = sizes.touchTarget + 2 * PILL_PADDING;
 
-/** A floating pill, or a side rail when the `tabBarPosition` option is "left". */
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+interface TabBarProps extends BottomTabBarProps {
+  isHidden?: boolean;
+}
+
+/** A floating pill. */
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+  isHidden,
+}: TabBarProps): ReactElement | null {
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-  const isRail = Object.values(descriptors).some(({ options }) => options.tabBarPosition === 'left');
   const bottomOffset = Math.max(insets.bottom + spacing.xs, spacing.md);
 
   useEffect(() => {
-    reportHeight?.(isRail ? 0 : PILL_HEIGHT + bottomOffset);
-  }, [reportHeight, isRail, bottomOffset]);
+    reportHeight?.(isHidden ? 0 : PILL_HEIGHT + bottomOffset);
+  }, [reportHeight, isHidden, bottomOffset]);
 
   const buttons = state.routes.map((route, index) => {
     const isSelected = index === state.index;
@@ -31,30 +38,17 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
     }
 
-    const options = descriptors[route.key]?.options;
     return (
       <TabButton
         key={route.key}
-        title={options?.title ?? route.name}
-        renderIcon={options?.tabBarIcon}
-        badgeCount={Number(options?.tabBarBadge ?? 0)}
+        options={descriptors[route.key]?.options}
         isSelected={isSelected}
-        isInRail={isRail}
         onPress={selectTab}
       />
     );
   });
 
-  if (isRail) {
-    return (
-      <Stack gap="xl" style={[styles.rail, { paddingTop: insets.top + spacing.lg }]}>
-        <Wordmark size={28} />
-        <Stack role="tablist" gap="xs">
-          {buttons}
-        </Stack>
-      </Stack>
-    );
-  }
+  if (isHidden) return null;
   return (
     <View style={[styles.overlay, { bottom: bottomOffset }]}>
       <View role="tablist" style={styles.pill}>
@@ -79,12 +73,5 @@ const useStyles = createStyles((theme) => ({
     borderRadius: radii.pill,
     backgroundColor: theme.colors.tabBar,
     boxShadow: theme.isDark ? `0 0 0 1px ${theme.colors.border}` : `0 6px 20px ${theme.colors.shadow}`,
-  },
-  rail: {
-    width: 200,
-    paddingHorizontal: spacing.lg,
-    borderRightWidth: 1,
-    borderRightColor: theme.colors.border,
-    backgroundColor: theme.colors.card,
   },
 }));

@@ -7,24 +7,17 @@ import { createStyles, useTheme } from '@/constants/theme';
 import { CountBadge, Text, Touchable } from '../primitives';
 
 interface TabButtonProps {
-  title: string;
-  renderIcon: BottomTabNavigationOptions['tabBarIcon'];
-  badgeCount: number;
+  options?: BottomTabNavigationOptions;
   isSelected: boolean;
-  isInRail: boolean;
+  isInRail?: boolean;
   onPress: () => void;
 }
 
-export function TabButton({
-  title,
-  renderIcon,
-  badgeCount,
-  isSelected,
-  isInRail,
-  onPress,
-}: TabButtonProps): ReactElement {
+export function TabButton({ options = {}, isSelected, isInRail, onPress }: TabButtonProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const { title, tabBarIcon: renderIcon } = options;
+  const badgeCount = Number(options.tabBarBadge ?? 0);
   const idleColor = isInRail ? colors.mutedText : colors.tabIcon;
   const color = isSelected ? colors.onPrimary : idleColor;
   const hasLabel = isSelected || isInRail;
@@ -43,7 +36,7 @@ export function TabButton({
           {title}
         </Text>
       )}
-      {badgeCount > 0 && <CountBadge count={badgeCount} />}
+      {badgeCount > 0 && <CountBadge count={badgeCount} isInline={isInRail} />}
     </Touchable>
   );
 }

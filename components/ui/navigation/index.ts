@@ -1,2 +1,5 @@
-export { createTabOptions, renderTabBar, useTabScreenOptions } from './tabOptions';
+export { SideRailLayout } from './SideRailLayout';
+export { TabBar } from './TabBar';
+export { TabButton } from './TabButton';
+export { createTabOptions, renderTabBar } from './tabOptions';
 export { useNavigationTheme } from './useNavigationTheme';

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { Icon, useIsWideLayout, type IconName } from '../primitives';
+import { Icon, type IconName } from '../primitives';
 import { TabBar } from './TabBar';
 
 /** The icons that exist in both a filled and an outline form. */
@@ -18,12 +18,4 @@ export function createTabOptions(title: string, icon: TabIconName): BottomTabNav
       <Icon name={focused ? icon : `${icon}-outline`} size={size} tintColor={color} />
     ),
   };
-}
-
-/** With `hasRail`, the tab bar becomes a side rail in the wide layout. */
-export function useTabScreenOptions({
-  hasRail = false,
-}: { hasRail?: boolean } = {}): BottomTabNavigationOptions {
-  const isWideLayout = useIsWideLayout();
-  return { headerShown: false, tabBarPosition: hasRail && isWideLayout ? 'left' : 'bottom' };
 }

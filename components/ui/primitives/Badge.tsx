@@ -32,11 +32,11 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
   );
 }
 
-/** Overlays the top right corner of its parent, whose accessibility label must include the count. */
-export function CountBadge({ count }: { count: number }): ReactElement {
+/** Overlays the top right corner of its parent, or ends its row. The parent's label must include the count. */
+export function CountBadge({ count, isInline }: { count: number; isInline?: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.count}>
+    <View aria-hidden style={[styles.count, isInline ? styles.inlineCount : styles.cornerCount]}>
       <Text variant="captionStrong" allowFontScaling={false} style={styles.countText}>
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
@@ -47,10 +47,9 @@ export function CountBadge({ count }: { count: number }): ReactElement {
 const useStyles = createStyles((theme) => ({
   container: { maxWidth: '100%' },
   badge: { flexShrink: 1, borderRadius: radii.button, paddingHorizontal: 10, paddingVertical: 3 },
+  cornerCount: { position: 'absolute', top: 0, right: 0 },
+  inlineCount: { marginLeft: 'auto' },
   count: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
     minWidth: 18,
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
