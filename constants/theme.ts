@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { useAppearanceStore } from '@/store/appearance';
 
@@ -102,8 +103,12 @@ export const darkTheme: Theme = {
   },
 };
 
+// One listener for the whole app, so that all components switch in the same render.
+const useSystemScheme = create(() => Appearance.getColorScheme());
+Appearance.addChangeListener(({ colorScheme }) => useSystemScheme.setState(colorScheme));
+
 export function useTheme(): Theme {
-  const systemScheme = useColorScheme();
+  const systemScheme = useSystemScheme();
   const appearance = useAppearanceStore((state) => state.appearance);
   const scheme = appearance === 'system' ? systemScheme : appearance;
   return scheme === 'dark' ? darkTheme : lightTheme;
