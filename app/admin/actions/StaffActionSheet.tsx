@@ -30,7 +30,7 @@ interface StaffActionSheetProps<Name extends OperationName> extends StaffActionP
   onSuccess?: () => void;
 }
 
-/** Asks why, then calls `operation`. Typed text survives closing and reopening the sheet. */
+/** Asks why, then calls `operation`. */
 export function StaffActionSheet<Name extends OperationName>({
   operation,
   initialValues,
@@ -42,9 +42,10 @@ export function StaffActionSheet<Name extends OperationName>({
   ...sheetProps
 }: StaffActionSheetProps<Name>): ReactElement {
   const mutation = useOperationMutation(operation);
+  const startingValues = { reason: '', ...initialValues };
   const form = useForm<Record<string, unknown>, AnyObjectSchema>({
     schema: schema ?? OPERATIONS[operation].input,
-    initialValues: { reason: '', ...initialValues },
+    initialValues: startingValues,
     onSubmit: async (input) => {
       await mutation.mutateAsync(input);
       sheetProps.onClose();
@@ -53,13 +54,20 @@ export function StaffActionSheet<Name extends OperationName>({
     },
   });
 
+  function discardInput(): void {
+    form.resetForm({ values: startingValues });
+    sheetProps.onClose();
+  }
+
   return (
     <FormikProvider value={form}>
       <ConfirmSheet
         {...sheetProps}
+        isDirty={form.dirty}
         isLoading={form.isSubmitting}
         error={form.submitError}
         onConfirm={form.submit}
+        onClose={discardInput}
       >
         {children}
         <ReasonField {...reasonField} />

@@ -60,6 +60,11 @@ function EndJobButton({ job, option }: { job: DriverJob; option: EndOption }): R
     onSubmit: async ({ reason }) => endJob(reason),
   });
 
+  function discardInput(): void {
+    form.resetForm();
+    setIsOpen(false);
+  }
+
   return (
     <FormikProvider value={form}>
       <Button
@@ -68,7 +73,7 @@ function EndJobButton({ job, option }: { job: DriverJob; option: EndOption }): R
         size={hasPresets ? 'large' : 'medium'}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} title={option.label} onClose={() => setIsOpen(false)}>
+      <Sheet isOpen={isOpen} title={option.label} isDirty={form.dirty} onClose={discardInput}>
         <Text color="muted">{`This ends the job for ${job.car.plate}. The customer pays nothing.`}</Text>
         {saveError !== null && <Banner tone="error" message={saveError} />}
         {hasPresets && (

@@ -23,6 +23,7 @@ export function ReloadSheet({ shift, onClose }: { shift: Shift; onClose: () => v
         title="What’s on board now?"
         message="Enter the total in each tank, not just what you added."
         confirmLabel="Save litres"
+        isDirty={form.dirty}
         isLoading={form.isSubmitting}
         error={form.submitError}
         onConfirm={form.submit}

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmSheet } from '../primitives';
+import { ConfirmSheet, DISCARD_PROMPT } from '../primitives';
 
 interface DiscardGuardProps {
   /** With Formik, pass `dirty && !isSubmitting`, so that navigating from `onSubmit` is not intercepted. */
@@ -22,10 +22,7 @@ export function DiscardGuard({ isDirty }: DiscardGuardProps): ReactElement {
   return (
     <ConfirmSheet
       isOpen={blockedAction !== null}
-      title="Discard your changes?"
-      message="What you’ve entered hasn’t been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
+      {...DISCARD_PROMPT}
       isDestructive
       onConfirm={discardChanges}
       onClose={() => setBlockedAction(null)}

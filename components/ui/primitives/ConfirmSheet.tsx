@@ -3,13 +3,11 @@ import type { ReactElement } from 'react';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
-import { Stack } from './Stack';
 import { Text } from './Text';
 
 interface ConfirmSheetProps extends SheetProps {
   message?: string;
   confirmLabel: string;
-  cancelLabel?: string;
   isDestructive?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -30,20 +28,17 @@ export function ConfirmSheet({
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} cancelLabel={cancelLabel}>
       {message ? <Text color="muted">{message}</Text> : null}
       {children}
       {error ? <Banner tone="error" message={error} /> : null}
-      <Stack gap="sm">
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          isLoading={isLoading}
-          isDisabled={isDisabled}
-          onPress={onConfirm}
-        />
-        <Button label={cancelLabel} variant="outline" onPress={sheetProps.onClose} />
-      </Stack>
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        isLoading={isLoading}
+        isDisabled={isDisabled}
+        onPress={onConfirm}
+      />
     </Sheet>
   );
 }

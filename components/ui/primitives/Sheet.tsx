@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -8,6 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durationsMs, radii, sizes, spacing } from '@/constants/layout';
 import { createStyles } from '@/constants/theme';
 
+import { Button } from './Button';
+import { DISCARD_PROMPT, DiscardChoices } from './DiscardChoices';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -16,6 +18,10 @@ export interface SheetProps {
   isOpen: boolean;
   title: string;
   children?: ReactNode;
+  /** Adds a button that closes the sheet, directly under `children`. */
+  cancelLabel?: string;
+  /** Closing would lose the user's input, so the sheet asks first. */
+  isDirty?: boolean;
   onClose: () => void;
 }
 
@@ -36,16 +42,35 @@ function SheetHandle(): ReactElement {
  * The native modal confines screen reader focus and handles the Android back button. The sheet's container
  * shrinks when the keyboard opens, so ordinary text fields stay visible.
  */
-export function Sheet({ isOpen, title, children, onClose }: SheetProps): ReactElement | null {
+export function Sheet({
+  isOpen,
+  title,
+  children,
+  cancelLabel,
+  isDirty,
+  onClose,
+}: SheetProps): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   if (!isOpen) return null;
 
-  /** A tap that is meant to dismiss the keyboard must not discard the text in the sheet. */
+  function closeSheet(): void {
+    setIsConfirmingDiscard(false);
+    onClose();
+  }
+
+  function requestClose(): void {
+    Keyboard.dismiss();
+    if (isDirty) setIsConfirmingDiscard(!isConfirmingDiscard);
+    else closeSheet();
+  }
+
+  /** A tap that is meant to dismiss the keyboard must not also close the sheet. */
   function handleScrimPress(): void {
     if (Keyboard.isVisible()) Keyboard.dismiss();
-    else onClose();
+    else requestClose();
   }
 
   return (
@@ -54,7 +79,7 @@ export function Sheet({ isOpen, title, children, onClose }: SheetProps): ReactEl
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <GestureHandlerRootView>
         <Animated.View
@@ -67,7 +92,7 @@ export function Sheet({ isOpen, title, children, onClose }: SheetProps): ReactEl
               accessible={false}
               accessibilityRole={null}
               accessibilityLabel={null}
-              enablePanDownToClose
+              enablePanDownToClose={!isDirty}
               animationConfigs={ANIMATION_CONFIG}
               backgroundComponent={SheetBackground}
               handleComponent={SheetHandle}
@@ -77,11 +102,19 @@ export function Sheet({ isOpen, title, children, onClose }: SheetProps): ReactEl
                 <Stack gap="lg" style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
                   <Row justify="space-between">
                     <Text role="heading" variant="heading">
-                      {title}
+                      {isConfirmingDiscard ? DISCARD_PROMPT.title : title}
                     </Text>
-                    <IconButton icon="close" label="Close" onPress={onClose} />
+                    <IconButton icon="close" label="Close" onPress={requestClose} />
                   </Row>
-                  {children}
+                  {isConfirmingDiscard && (
+                    <DiscardChoices onDiscard={closeSheet} onKeep={() => setIsConfirmingDiscard(false)} />
+                  )}
+                  <Stack gap="sm" style={isConfirmingDiscard && styles.hidden}>
+                    <Stack gap="lg">{children}</Stack>
+                    {cancelLabel ? (
+                      <Button label={cancelLabel} variant="outline" onPress={requestClose} />
+                    ) : null}
+                  </Stack>
                 </Stack>
               </BottomSheetScrollView>
             </BottomSheet>
@@ -94,6 +127,7 @@ export function Sheet({ isOpen, title, children, onClose }: SheetProps): ReactEl
 
 const useStyles = createStyles((theme) => ({
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   scrim: { backgroundColor: theme.colors.scrim },
   container: {
     flex: 1,
