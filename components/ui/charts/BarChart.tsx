@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import clamp from 'lodash/clamp';
+import { useRef, useState, type ReactElement } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
 
 import { radii, spacing } from '@/constants/layout';
 import { createStyles } from '@/constants/theme';
 
-import { Row, Stack, Text, Touchable } from '../primitives';
+import { Row, Stack, Text } from '../primitives';
 
 export interface Bar {
   label: string;
@@ -24,31 +25,62 @@ const MIN_BAR_HEIGHT = 3;
 /** With more bars than this, the axis labels only the first and the last. */
 const MAX_LABELLED_BARS = 12;
 
-/** Shows the value of one bar above the plot: the tapped one, or else the last that is not zero. */
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/**
+ * Shows the value of one bar above the plot: the touched one, or else the last that is not zero. Bars are
+ * narrower than a finger, so the whole plot is one control that works like a slider.
+ */
 export function BarChart({ label, bars }: BarChartProps): ReactElement {
   const styles = useStyles();
   const [selectedLabel, setSelectedLabel] = useState<string>();
+  const plotWidthRef = useRef(1);
   const selectedBar =
     bars.find((bar) => bar.label === selectedLabel) ?? bars.findLast((bar) => bar.value > 0) ?? bars.at(-1);
+  const selectedIndex = bars.findIndex((bar) => bar === selectedBar);
   const maxValue = Math.max(1, ...bars.map((bar) => bar.value));
   const hasBarLabels = bars.length <= MAX_LABELLED_BARS;
 
+  function selectBar(index: number): void {
+    setSelectedLabel(bars[clamp(index, 0, bars.length - 1)]?.label);
+  }
+
+  function selectTouchedBar({ nativeEvent }: GestureResponderEvent): void {
+    selectBar(Math.floor((nativeEvent.locationX / plotWidthRef.current) * bars.length));
+  }
+
   return (
-    <Stack role="group" aria-label={label} gap="sm">
+    <Stack gap="sm">
       <Row aria-hidden justify="space-between" wrap>
         <Text variant="small" color="muted">
           {selectedBar?.label}
         </Text>
         <Text variant="heading">{selectedBar?.valueLabel}</Text>
       </Row>
-      <Row gap="none" align="flex-start">
+      <Row
+        accessible
+        role="slider"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={bars.length - 1}
+        aria-valuenow={selectedIndex}
+        aria-valuetext={`${selectedBar?.label}: ${selectedBar?.valueLabel}`}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          selectBar(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        }
+        onLayout={({ nativeEvent }) => {
+          plotWidthRef.current = nativeEvent.layout.width;
+        }}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={selectTouchedBar}
+        onResponderMove={selectTouchedBar}
+        gap="none"
+        align="flex-start"
+        style={styles.columns}
+      >
         {bars.map((bar) => (
-          <Touchable
-            key={bar.label}
-            aria-label={`${bar.label}: ${bar.valueLabel}`}
-            onPress={() => setSelectedLabel(bar.label)}
-            style={styles.column}
-          >
+          <View key={bar.label} style={styles.column}>
             <View style={styles.plot}>
               <View
                 style={[
@@ -63,7 +95,7 @@ export function BarChart({ label, bars }: BarChartProps): ReactElement {
                 {bar.axisLabel ?? bar.label}
               </Text>
             )}
-          </Touchable>
+          </View>
         ))}
       </Row>
       {!hasBarLabels && (
@@ -81,6 +113,8 @@ export function BarChart({ label, bars }: BarChartProps): ReactElement {
 }
 
 const useStyles = createStyles((theme) => ({
+  // Makes `locationX` relative to the plot instead of to the touched bar.
+  columns: { pointerEvents: 'box-only' },
   column: { flex: 1, gap: spacing.xs },
   plot: { height: PLOT_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
   bar: {

@@ -41,7 +41,9 @@ test('a day’s bar adds up its cities', async () => {
   const date = getPastDate(2);
   await renderReports([buildDailyTotals('sydney', date, 30), buildDailyTotals('adelaide', date, 12)]);
 
-  expect(await screen.findByLabelText(`${formatDate(date, 'EEE d MMM')}: 42 fills`)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Fills by day')).toHaveAccessibilityValue({
+    text: `${formatDate(date, 'EEE d MMM')}: 42 fills`,
+  });
 });
 
 test('a period with no orders says so instead of drawing empty charts', async () => {

@@ -64,13 +64,61 @@ test('the system back action closes a sheet', async () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
-test('a bar chart labels each bar with its value', async () => {
-  const bars = [
-    { label: 'July', value: 0, valueLabel: '$0.00' },
-    { label: 'August', value: 8592, valueLabel: '$85.92' },
-  ];
-  await renderAsync(<BarChart label="Cost" bars={bars} />);
+describe('a sheet with unsaved input', () => {
+  async function requestClose() {
+    const onClose = jest.fn();
+    await renderAsync(<Sheet isOpen isDirty title="Refund" onClose={onClose} />);
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+    return onClose;
+  }
 
-  expect(screen.getByRole('button', { name: 'July: $0.00' })).toBeVisible();
-  expect(screen.getByRole('button', { name: 'August: $85.92' })).toBeVisible();
+  test('stays open if the user keeps editing', async () => {
+    const onClose = await requestClose();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Keep editing' }));
+
+    expect(screen.getByRole('heading', { name: 'Refund' })).toBeVisible();
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  test('closes once the user discards the input', async () => {
+    const onClose = await requestClose();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('a bar chart', () => {
+  async function renderChart() {
+    const bars = [
+      { label: 'July', value: 0, valueLabel: '$0.00' },
+      { label: 'August', value: 8592, valueLabel: '$85.92' },
+      { label: 'September', value: 0, valueLabel: '$0.00' },
+    ];
+    await renderAsync(<BarChart label="Cost" bars={bars} />);
+    return screen.getByRole('slider', { name: 'Cost' });
+  }
+
+  test('starts on the last bar that has a value', async () => {
+    expect(await renderChart()).toHaveAccessibilityValue({ text: 'August: $85.92' });
+  });
+
+  test('selects the bar under a touch', async () => {
+    const plot = await renderChart();
+
+    fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 300 } } });
+    fireEvent(plot, 'responderGrant', { nativeEvent: { locationX: 250 } });
+
+    expect(plot).toHaveAccessibilityValue({ text: 'September: $0.00' });
+  });
+
+  test('steps to the previous bar for a screen reader', async () => {
+    const plot = await renderChart();
+
+    fireEvent(plot, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+
+    expect(plot).toHaveAccessibilityValue({ text: 'July: $0.00' });
+  });
 });
