@@ -1,6 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { Button, Card, ErrorBanner, IconTile, Row, Stack, Text } from '@/components/ui/primitives';
+import {
+  Button,
+  Card,
+  Decoration,
+  ErrorBanner,
+  IconTile,
+  Row,
+  Stack,
+  Text,
+} from '@/components/ui/primitives';
 import { usePushStatus, useSetPushEnabled } from '@/hooks/usePush';
 
 /** Explains notifications before the system asks for permission. Renders nothing once it has been answered. */
@@ -12,7 +21,9 @@ export function PushOffer(): ReactElement | null {
   return (
     <Card>
       <Row>
-        <IconTile icon="notifications-outline" />
+        <Decoration>
+          <IconTile icon="notifications-outline" />
+        </Decoration>
         <Stack gap="none" fill>
           <Text variant="bodyStrong">Know when we’re on the way</Text>
           <Text variant="small" color="muted">

@@ -4,9 +4,12 @@ import { createElement } from 'react';
 import { deviceLocation } from '@/lib/device/location';
 
 import { browserFiles } from './browserFiles';
+import { enableFontScaleOverride } from './browserFontScale';
 import { BrowserMapView } from './BrowserMapView';
 import { browserPhotos } from './browserPhotos';
 import type { Runtime } from './emulatorBackend';
+
+enableFontScaleOverride();
 
 /** Sign-in lives in sessionStorage, so each tab can hold a different role. */
 export const browserRuntime: Runtime = {

@@ -8,11 +8,11 @@ import {
   EmptyState,
   ErrorBanner,
   QueryView,
-  Row,
   Screen,
   Select,
   Stack,
 } from '@/components/ui/primitives';
+import { FieldPair } from '@/components/ui/setup/FieldPair';
 import { sizes } from '@/constants/layout';
 import type { OperationInput } from '@/domain/api';
 import type { DailyTotals } from '@/domain/model/report';
@@ -85,8 +85,8 @@ export function ReportsScreen(): ReactElement {
 
   return (
     <Screen title="Reports" subtitle="Updated every five minutes" action={<SearchButton />} isWide>
-      <Row align="flex-start" style={{ maxWidth: sizes.contentMaxWidth }}>
-        <Stack fill>
+      <Stack style={{ maxWidth: sizes.contentMaxWidth }}>
+        <FieldPair>
           <Select
             label="Period"
             options={periodOptions}
@@ -94,8 +94,6 @@ export function ReportsScreen(): ReactElement {
             isSearchable={false}
             onChange={setPeriodLabel}
           />
-        </Stack>
-        <Stack fill>
           <Select
             label="City"
             options={areaOptions}
@@ -103,8 +101,8 @@ export function ReportsScreen(): ReactElement {
             isSearchable={false}
             onChange={setAreaId}
           />
-        </Stack>
-      </Row>
+        </FieldPair>
+      </Stack>
       <QueryView query={totalsQuery}>
         {(totals) => <PeriodReport scope={scope} totalsOfAllAreas={totals} />}
       </QueryView>

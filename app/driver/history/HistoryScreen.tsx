@@ -16,9 +16,11 @@ function WorkDaySection({ day, now }: { day: WorkDay; now: number }): ReactEleme
   const navigation = useDriverNavigation();
   return (
     <Section title={formatRelativeDate(day.date, toLocalDate(now, day.utcOffsetMinutes))}>
-      <Card tone="neutral">
-        <GradeTotals title={`Pumped in ${formatCount(day.fillCount, 'fill')}`} litres={day.litres} />
-      </Card>
+      {day.fillCount > 0 && (
+        <Card tone="neutral">
+          <GradeTotals title={`Pumped in ${formatCount(day.fillCount, 'fill')}`} litres={day.litres} />
+        </Card>
+      )}
       <ListGroup>
         {day.jobs.map((job) => (
           <JobRow key={job.id} job={job} onOpen={(jobId) => navigation.navigate('Job', { jobId })} />

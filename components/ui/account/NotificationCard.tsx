@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Notification } from '@/domain/model/user';
 import { formatDateTime } from '@/domain/time';
 
-import { Badge, Card, IconTile, Row, Stack, Text } from '../primitives';
+import { Badge, Card, Decoration, IconTile, Row, SplitRow, Stack, Text } from '../primitives';
 
 interface NotificationCardProps {
   notification: Notification;
@@ -17,15 +17,16 @@ export function NotificationCard({ notification, now, onPress }: NotificationCar
   return (
     <Card onPress={onPress}>
       <Row align="flex-start">
-        <IconTile
-          icon={orderId ? 'water-outline' : 'megaphone-outline'}
-          tone={read ? 'neutral' : 'primary'}
-        />
+        <Decoration>
+          <IconTile
+            icon={orderId ? 'water-outline' : 'megaphone-outline'}
+            tone={read ? 'neutral' : 'primary'}
+          />
+        </Decoration>
         <Stack gap="xs" fill>
-          <Row justify="space-between" align="flex-start">
+          <SplitRow align="flex-start" trailing={!read && <Badge label="New" tone="primary" />}>
             <Text variant="bodyStrong">{title}</Text>
-            {!read && <Badge label="New" tone="primary" />}
-          </Row>
+          </SplitRow>
           <Text variant="small" color="muted">
             {body}
           </Text>

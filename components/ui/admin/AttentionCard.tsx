@@ -1,6 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Card, Icon, IconTile, Row, Stack, Text, Touchable, type IconName } from '@/components/ui/primitives';
+import {
+  Card,
+  Decoration,
+  Icon,
+  IconTile,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+  type IconName,
+} from '@/components/ui/primitives';
 import { createStyles, type Tone } from '@/constants/theme';
 import type { AttentionItem, AttentionKind } from '@/domain/model/admin';
 
@@ -38,7 +48,9 @@ export function AttentionCard({ item, now, isSelected, children, onOpen }: Atten
   const { label, icon, tone } = APPEARANCES[item.kind];
   const summary = (
     <Row align="flex-start">
-      <IconTile icon={icon} tone={tone} />
+      <Decoration>
+        <IconTile icon={icon} tone={tone} />
+      </Decoration>
       <Stack gap="none" fill>
         <Text variant="label" color={tone}>
           {label}

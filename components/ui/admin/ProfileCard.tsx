@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import capitalize from 'lodash/capitalize';
 import type { ReactElement, ReactNode } from 'react';
 
-import { Avatar, Card, Divider, LedgerRow, Row, Stack, Text } from '@/components/ui/primitives';
+import { Avatar, Card, Decoration, Divider, LedgerRow, Row, Stack, Text } from '@/components/ui/primitives';
 import { formatCard, formatCents, formatMobile } from '@/domain/format';
 import type { User } from '@/domain/model/user';
 
@@ -12,7 +12,9 @@ export function ProfileCard({ user, children }: { user: User; children: ReactNod
   return (
     <Card accessibilityLabel="Account summary">
       <Row>
-        <Avatar name={displayName} size={56} />
+        <Decoration>
+          <Avatar name={displayName} size={56} />
+        </Decoration>
         <Stack gap="none" fill>
           <Text variant="heading">{displayName}</Text>
           <Text

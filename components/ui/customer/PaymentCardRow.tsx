@@ -1,6 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { Badge, Button, Card, IconButton, IconTile, Row, Stack, Text } from '@/components/ui/primitives';
+import {
+  Badge,
+  Button,
+  Card,
+  Decoration,
+  IconButton,
+  IconTile,
+  Row,
+  Stack,
+  Text,
+} from '@/components/ui/primitives';
 import { formatCard } from '@/domain/format';
 import type { Card as PaymentCard } from '@/domain/model/user';
 
@@ -24,7 +34,9 @@ export function PaymentCardRow({
   return (
     <Card accessibilityLabel={cardLabel}>
       <Row>
-        <IconTile icon="card-outline" tone={isDefault ? 'primary' : 'neutral'} />
+        <Decoration>
+          <IconTile icon="card-outline" tone={isDefault ? 'primary' : 'neutral'} />
+        </Decoration>
         <Stack gap="none" fill>
           <Text variant="bodyStrong">{cardLabel}</Text>
           <Row gap="sm" wrap>

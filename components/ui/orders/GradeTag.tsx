@@ -16,7 +16,7 @@ export function GradeTag({ grade, size = 'small' }: GradeTagProps): ReactElement
   const { text, fill } = useTheme().grades[grade];
   const isLarge = size === 'large';
   return (
-    <Row>
+    <Row style={styles.container}>
       <Row gap="sm" justify="center" style={[styles[size], { backgroundColor: fill }]}>
         {isLarge && <Icon name="water" size={24} tintColor={text} />}
         <Text variant={isLarge ? 'title' : 'captionStrong'} style={{ color: text }}>
@@ -28,6 +28,7 @@ export function GradeTag({ grade, size = 'small' }: GradeTagProps): ReactElement
 }
 
 const useStyles = createStyles(() => ({
+  container: { maxWidth: '100%' },
   small: { flexShrink: 1, paddingHorizontal: spacing.sm, paddingVertical: 3, borderRadius: radii.tag },
   large: { flex: 1, padding: spacing.md, borderRadius: radii.button },
 }));

@@ -34,6 +34,7 @@ export function NumberPlate({ plate, size = 'small' }: NumberPlateProps): ReactE
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
+        allowFontScaling={false}
         style={plate.length <= STANDARD_PLATE_LENGTH && styles.largeText}
       >
         {plate}

@@ -6,7 +6,7 @@ import { radii, spacing } from '@/constants/layout';
 import { createStyles } from '@/constants/theme';
 import type { StationEvidence } from '@/domain/model/price';
 
-import { Row, Stack, Text } from '../primitives';
+import { Row, Stack, Text, useIsLargeText } from '../primitives';
 
 /** Prices differ by a few percent, so the scale starts at the lowest one, which gets this bar width. */
 const MIN_BAR_PERCENT = 30;
@@ -32,12 +32,13 @@ function PriceBar({
 }: PriceBarProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const textProps = isHighlighted
     ? ({ variant: 'smallStrong', color: 'primary' } as const)
     : ({ variant: 'small' } as const);
   return (
-    <Row accessible role={isHighlighted ? undefined : 'listitem'} gap="sm">
-      <Stack gap="none" style={[styles.name, { flex: 3 * fontScale }]}>
+    <Row accessible role={isHighlighted ? undefined : 'listitem'} gap="none" wrap style={styles.row}>
+      <Stack gap="none" style={[styles.name, isLargeText ? styles.fullWidth : { flex: 3 * fontScale }]}>
         <Text {...textProps}>{name}</Text>
         {detail ? (
           <Text variant="caption" color="muted">
@@ -96,6 +97,8 @@ export function StationBars({ stations, centsPerLitre, avgCentsPerLitre }: Stati
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  row: { columnGap: spacing.sm },
+  fullWidth: { width: '100%' },
   name: { paddingVertical: spacing.xs },
   plot: { flex: 2, alignSelf: 'stretch', justifyContent: 'center' },
   bar: { height: 10, borderRadius: radii.pill, backgroundColor: colors.inputBorder, opacity: 0.5 },

@@ -4,6 +4,7 @@ import { radii, sizes, spacing } from '@/constants/layout';
 import { createStyles } from '@/constants/theme';
 
 import { Icon, IconTile, type IconName } from './Icon';
+import { Decoration } from './largeText';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -44,7 +45,11 @@ export function ChoiceCard({
       onPress={onPress}
       style={[styles.card, isSelected && styles.selected, isDisabled && styles.disabled]}
     >
-      {icon && <IconTile icon={icon} tone={isSelected ? 'primary' : 'neutral'} />}
+      {icon && (
+        <Decoration>
+          <IconTile icon={icon} tone={isSelected ? 'primary' : 'neutral'} />
+        </Decoration>
+      )}
       <Stack gap="none" fill>
         <Text variant="bodyStrong" color={isDisabled ? 'muted' : 'default'}>
           {title}

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-
-import { createStyles } from '@/constants/theme';
+import { View } from 'react-native';
 
 import { Card } from './Card';
-import { Divider, Row, Stack } from './Stack';
+import { SplitRow, useIsLargeText } from './largeText';
+import { Divider, Row } from './Stack';
 import { Text, type ContentColor } from './Text';
 
 export interface LedgerEntry {
@@ -14,10 +14,18 @@ export interface LedgerEntry {
 }
 
 export function LedgerRow({ label, value, detail, color }: LedgerEntry): ReactElement {
-  const styles = useStyles();
+  const valueAlignment = useIsLargeText() ? 'left' : 'right';
   return (
-    <Row accessible align="flex-start">
-      <Stack gap="none" fill>
+    <View accessible>
+      <SplitRow
+        align="flex-start"
+        maxTrailingWidth="56%"
+        trailing={
+          <Text variant="smallStrong" color={color} align={valueAlignment}>
+            {value}
+          </Text>
+        }
+      >
         <Text variant="small" color="muted">
           {label}
         </Text>
@@ -26,11 +34,8 @@ export function LedgerRow({ label, value, detail, color }: LedgerEntry): ReactEl
             {detail}
           </Text>
         ) : null}
-      </Stack>
-      <Text variant="smallStrong" color={color} align="right" style={styles.value}>
-        {value}
-      </Text>
-    </Row>
+      </SplitRow>
+    </View>
   );
 }
 
@@ -71,5 +76,3 @@ export function Ledger({ title, rows, total, note, children }: LedgerProps): Rea
     </Card>
   );
 }
-
-const useStyles = createStyles(() => ({ value: { maxWidth: '56%' } }));

@@ -1,11 +1,12 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/layout';
 import { createStyles, type Tone } from '@/constants/theme';
 
 import { Card } from './Card';
 import { Icon, IconTile, type IconName } from './Icon';
+import { Decoration, SplitRow } from './largeText';
 import { Divider, Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,6 +23,9 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
+/** With less room than this, `trailing` wraps onto its own line. */
+const MIN_CONTENT_WIDTH = 140;
+
 export function ListRow({
   title,
   subtitle,
@@ -33,22 +37,28 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const contentStyle = [styles.content, { flexBasis: MIN_CONTENT_WIDTH * useWindowDimensions().fontScale }];
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <Stack gap="none" fill>
-        <Text variant="bodyStrong">{title}</Text>
-        {subtitle ? (
-          <Text variant="small" color="muted">
-            {subtitle}
-          </Text>
-        ) : null}
+      <Decoration>{icon ? <IconTile icon={icon} tone={tone} /> : leading}</Decoration>
+      <Stack fill>
+        <SplitRow
+          trailing={
+            value ? (
+              <Text variant="bodyStrong" align="right">
+                {value}
+              </Text>
+            ) : null
+          }
+        >
+          <Text variant="bodyStrong">{title}</Text>
+          {subtitle ? (
+            <Text variant="small" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </SplitRow>
       </Stack>
-      {value ? (
-        <Text variant="bodyStrong" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {onPress && !trailing && <Icon name="chevron-forward" size={18} color="muted" />}
     </>
   );
@@ -56,11 +66,11 @@ export function ListRow({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.content}>
+        <Touchable onPress={onPress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {trailing}
     </View>
@@ -95,13 +105,11 @@ const useStyles = createStyles(() => ({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 140,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.md,
   },
-  value: { maxWidth: '45%' },
   group: { paddingVertical: 2 },
 }));

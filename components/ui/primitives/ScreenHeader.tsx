@@ -50,7 +50,13 @@ export function ScreenHeader({ title, subtitle, action, onBack }: ScreenHeaderPr
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="small" color="muted" align={align} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text
+            variant="small"
+            color="muted"
+            align={align}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

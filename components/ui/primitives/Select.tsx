@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
@@ -9,6 +9,7 @@ import { createStyles, useTheme } from '@/constants/theme';
 import type { Option } from './Chip';
 import { Field, useInputStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
+import { SearchField } from './SearchField';
 import { Touchable } from './Touchable';
 
 export interface SelectProps<Value> extends FieldProps {
@@ -18,6 +19,22 @@ export interface SelectProps<Value> extends FieldProps {
   isSearchable?: boolean;
   isDisabled?: boolean;
   onChange: (value: Value) => void;
+}
+
+function OptionSearchField({ onSearch }: { onSearch: (text: string) => void }): ReactElement {
+  const styles = useStyles();
+  const [text, setText] = useState('');
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    onSearch(nextText);
+  }
+
+  return (
+    <View style={styles.search}>
+      <SearchField label="Search" value={text} onChangeText={changeText} />
+    </View>
+  );
 }
 
 export function Select<Value extends string | number>({
@@ -31,7 +48,7 @@ export function Select<Value extends string | number>({
   isDisabled,
   onChange,
 }: SelectProps<Value>): ReactElement {
-  const { colors, tones } = useTheme();
+  const { tones } = useTheme();
   const inputStyles = useInputStyles();
   const styles = useStyles();
   const dropdownRef = useRef<IDropdownRef>({ open: () => {}, close: () => {} });
@@ -51,8 +68,7 @@ export function Select<Value extends string | number>({
             value={selectedItem ?? null}
             placeholder={placeholder}
             search={isSearchable}
-            searchPlaceholder="Search"
-            searchPlaceholderTextColor={colors.mutedText}
+            renderInputSearch={(filterOptions) => <OptionSearchField onSearch={filterOptions} />}
             disable={isDisabled}
             autoScroll={false}
             inverted={false}
@@ -71,7 +87,6 @@ export function Select<Value extends string | number>({
             placeholderStyle={styles.placeholder}
             selectedTextStyle={styles.text}
             itemTextStyle={styles.text}
-            inputSearchStyle={styles.search}
           />
         </View>
         {/* Dropdown's own trigger has no role and does not announce its value. */}
@@ -97,5 +112,5 @@ const useStyles = createStyles((theme) => ({
   },
   placeholder: { color: theme.colors.mutedText },
   text: { color: theme.colors.text },
-  search: { borderRadius: radii.tag, borderColor: theme.colors.border, color: theme.colors.text },
+  search: { padding: spacing.sm },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Switch } from 'react-native';
 
-import { useTheme } from '@/constants/theme';
+import { lightTheme, useTheme } from '@/constants/theme';
 
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
@@ -26,6 +26,7 @@ export function SwitchRow({ value, isDisabled, onChange, ...rowProps }: SwitchRo
           value={value}
           disabled={isDisabled}
           trackColor={{ false: colors.inputBorder, true: colors.primary }}
+          thumbColor={lightTheme.colors.card}
           onValueChange={onChange}
         />
       }

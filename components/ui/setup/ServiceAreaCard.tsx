@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Badge, Card, Icon, IconTile, Row, Stack, Text } from '@/components/ui/primitives';
+import { Badge, Card, Decoration, Icon, IconTile, Row, Stack, Text } from '@/components/ui/primitives';
 import { formatCount } from '@/domain/format';
 import type { ServiceArea } from '@/domain/model/serviceArea';
 import { formatHourRange } from '@/domain/openingHours';
@@ -14,7 +14,9 @@ export function ServiceAreaCard({ area, onPress }: ServiceAreaCardProps): ReactE
   return (
     <Card onPress={onPress}>
       <Row>
-        <IconTile icon="map-outline" tone={area.active ? 'primary' : 'neutral'} />
+        <Decoration>
+          <IconTile icon="map-outline" tone={area.active ? 'primary' : 'neutral'} />
+        </Decoration>
         <Stack gap="none" fill>
           <Row gap="sm" wrap>
             <Text variant="bodyStrong">{area.city}</Text>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { GradeTag, NumberPlate } from '@/components/ui/orders';
-import { Card, Icon, IconTile, Row, Stack, Text } from '@/components/ui/primitives';
+import { Card, Decoration, Icon, IconTile, Row, Stack, Text } from '@/components/ui/primitives';
 import { formatCarName } from '@/domain/format';
 import type { CarDetails } from '@/domain/model/car';
 
@@ -9,7 +9,9 @@ export function CarCard({ car, onPress }: { car: CarDetails; onPress: () => void
   return (
     <Card onPress={onPress}>
       <Row>
-        <IconTile icon="car-sport-outline" size={48} />
+        <Decoration>
+          <IconTile icon="car-sport-outline" size={48} />
+        </Decoration>
         <Stack gap="xs" fill>
           <Text variant="bodyStrong">{formatCarName(car)}</Text>
           <Row gap="sm" wrap>

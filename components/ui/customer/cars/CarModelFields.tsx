@@ -45,6 +45,7 @@ export function CarModelFields({ catalogue }: { catalogue: CarCatalogue | undefi
           name="model"
           label="Model"
           choices={models ?? []}
+          placeholder={models ? undefined : 'Choose a make first'}
           isDisabled={!models}
         />
       )}

@@ -10,6 +10,7 @@ interface CatalogueFieldProps {
   name: string;
   label: string;
   choices: string[];
+  placeholder?: string;
   isDisabled?: boolean;
   onSelect?: () => void;
 }
@@ -19,6 +20,7 @@ export function CatalogueField({
   name,
   label,
   choices,
+  placeholder,
   isDisabled,
   onSelect,
 }: CatalogueFieldProps): ReactElement {
@@ -39,6 +41,7 @@ export function CatalogueField({
         label={label}
         options={[...choices, OTHER_OPTION].map((choice) => ({ value: choice, label: choice }))}
         value={selectedChoice}
+        placeholder={placeholder}
         error={touched && !isCustom ? error : undefined}
         isDisabled={isDisabled}
         onChange={selectChoice}

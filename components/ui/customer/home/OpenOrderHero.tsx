@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon, Row, Stack, Text, Touchable } from '@/components/ui/primitives';
+import { Icon, Row, SplitRow, Stack, Text, Touchable } from '@/components/ui/primitives';
 import { radii, spacing } from '@/constants/layout';
 import { createStyles } from '@/constants/theme';
 import { formatCarName } from '@/domain/format';
@@ -44,18 +44,21 @@ export function OpenOrderHero({ order, now, onPress }: OpenOrderHeroProps): Reac
           <View key={status} style={[styles.step, index > statusIndex && styles.upcomingStep]} />
         ))}
       </Row>
-      <Row justify="space-between">
+      <SplitRow
+        trailing={
+          <Row gap="xs" style={styles.trackPill}>
+            <Text variant="smallStrong" color="primary">
+              Track
+            </Text>
+            <Icon name="chevron-forward" size={14} color="primary" />
+          </Row>
+        }
+      >
         <Text
           variant="smallStrong"
           color="onPrimary"
         >{`${formatCarName(order.car)} · ${order.car.plate}`}</Text>
-        <Row gap="xs" style={styles.trackPill}>
-          <Text variant="smallStrong" color="primary">
-            Track
-          </Text>
-          <Icon name="chevron-forward" size={14} color="primary" />
-        </Row>
-      </Row>
+      </SplitRow>
     </Touchable>
   );
 }
