@@ -3,6 +3,7 @@ import sumBy from 'lodash/sumBy';
 
 import type { DebtStatus } from '@/domain/api/cards';
 import type { Order } from '@/domain/model/order';
+import type { User } from '@/domain/model/user';
 
 import { getCollection, readQuery } from '../core/firestore';
 import type { Services } from '../core/services';
@@ -26,14 +27,15 @@ async function readOwingOrders(db: Firestore, userId: string): Promise<Order[]> 
 }
 
 /** Tries every owing order on the default card. Concurrent calls share one attempt per order. */
-export async function collectDebt(services: Services, userId: string): Promise<DebtStatus> {
-  for (const { id } of await readOwingOrders(services.db, userId)) {
+export async function collectDebt(services: Services, customer: User): Promise<DebtStatus> {
+  if (customer.owingCents === 0) return { owingCents: 0, declineMessage: null };
+  for (const { id } of await readOwingOrders(services.db, customer.id)) {
     await updateOrder(services, id, ({ order, customer }) => {
       const card = findDefaultCard(customer);
       return card && order.payment.owingCents > 0 ? selectCard(order, card) : order;
     });
   }
-  const owingOrders = await readOwingOrders(services.db, userId);
+  const owingOrders = await readOwingOrders(services.db, customer.id);
   return {
     owingCents: sumBy(owingOrders, (order) => order.payment.owingCents),
     declineMessage: owingOrders[0]?.payment.declineMessage ?? null,

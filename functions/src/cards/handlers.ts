@@ -18,15 +18,18 @@ import { collectDebt, readUnsettledOrders } from './collectDebt';
 
 type CardFields = Pick<User, 'cards' | 'defaultPaymentMethodId'>;
 
+/** Returns the updated user. */
 async function updateCards(
   { db }: Services,
   userId: string,
   mutate: (user: User, transaction: Transaction) => CardFields | Promise<CardFields>,
-): Promise<void> {
+): Promise<User> {
   const reference = getReference(db, 'users', userId);
-  await db.runTransaction(async (transaction) => {
+  return db.runTransaction(async (transaction) => {
     const user = await lockProfile(db, transaction, userId);
-    transaction.update(reference, await mutate(user, transaction));
+    const cardFields = await mutate(user, transaction);
+    transaction.update(reference, cardFields);
+    return { ...user, ...cardFields };
   });
 }
 
@@ -88,20 +91,20 @@ async function saveCardWithProvider(services: Services, customer: User, token: s
 export const cardHandlers: Handlers<keyof typeof cardOperations> = {
   async addCard(services, { token }, customer) {
     const card = await saveCardWithProvider(services, customer, token);
-    await updateCards(services, customer.id, (user) => {
+    const updatedCustomer = await updateCards(services, customer.id, (user) => {
       const otherCards = user.cards.filter(({ id }) => id !== card.id);
       assertBelowCardLimit(otherCards);
       return { cards: [...otherCards, card], defaultPaymentMethodId: card.id };
     });
-    return collectDebt(services, customer.id);
+    return collectDebt(services, updatedCustomer);
   },
 
   async setDefaultCard(services, { cardId }, customer) {
-    await updateCards(services, customer.id, (user) => {
+    const updatedCustomer = await updateCards(services, customer.id, (user) => {
       assertOwnsCard(user, cardId);
       return { cards: user.cards, defaultPaymentMethodId: cardId };
     });
-    return collectDebt(services, customer.id);
+    return collectDebt(services, updatedCustomer);
   },
 
   async removeCard(services, { cardId }, customer) {
@@ -125,6 +128,6 @@ export const cardHandlers: Handlers<keyof typeof cardOperations> = {
   async payOwing(services, _input, customer) {
     if (customer.owingCents > 0 && customer.cards.length === 0)
       throw new Refusal('invalidState', 'Add a card to pay.');
-    return collectDebt(services, customer.id);
+    return collectDebt(services, customer);
   },
 };
