@@ -35,14 +35,25 @@ function decodePrices(snapshot: PriceSnapshot | null): StationPrice[] {
   return snapshot ? JSON.parse(inflateSync(snapshot.stations).toString()) : [];
 }
 
-/** The prices in and around an area that were known at time `at`. */
+/** The last snapshot that was decoded, by collection path. Nearly every call between two polls reads the same one. */
+const decodedSnapshots = new Map<string, { stations: Buffer; prices: StationPrice[] }>();
+
+/** The prices in and around an area that were known at time `at`. Callers must not mutate the result. */
 export async function readStationPrices(
   db: Firestore,
   serviceAreaId: string,
   grade: FuelGrade,
   at: number,
 ): Promise<StationPrice[]> {
-  return decodePrices(await readVersionAt(getSnapshots(db, serviceAreaId, grade), at));
+  const snapshots = getSnapshots(db, serviceAreaId, grade);
+  const snapshot = await readVersionAt(snapshots, at);
+  if (!snapshot) return [];
+  const cached = decodedSnapshots.get(snapshots.path);
+  if (cached?.stations.equals(snapshot.stations)) return cached.prices;
+
+  const prices = decodePrices(snapshot);
+  decodedSnapshots.set(snapshots.path, { stations: snapshot.stations, prices });
+  return prices;
 }
 
 async function writeSnapshots(
