@@ -33,6 +33,7 @@ const ACCESS_TABLE: Record<string, Access> = {
   accountDeletions: SERVER_ONLY,
   attention: ADMIN_ONLY,
   auditLog: ADMIN_ONLY,
+  bookings: SERVER_ONLY,
   carParkDirectory: SERVER_ONLY,
   carParks: ADMIN_ONLY,
   cars: OWNER_AND_ADMIN,

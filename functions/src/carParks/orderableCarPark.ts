@@ -7,13 +7,13 @@ import { Refusal } from '@/domain/refusal';
 
 import { getReference, readDocument } from '../core/firestore';
 
+export interface OrderableCarPark {
+  carPark: CarPark;
+  area: ServiceArea;
+}
+
 /** Throws a `carParkUnavailable` refusal unless the car park is active and inside an active area. */
-export async function readOrderableCarPark(
-  db: Firestore,
-  carParkId: string,
-): Promise<{ carPark: CarPark; area: ServiceArea }> {
-  const carPark = await readDocument(getReference(db, 'carParks', carParkId));
-  const area = carPark && (await readDocument(getReference(db, 'serviceAreas', carPark.serviceAreaId)));
+export function requireOrderableCarPark(carPark: CarPark | null, area: ServiceArea | null): OrderableCarPark {
   if (!carPark?.active || !area?.active || !isInBoundary(carPark, getBoundary(area))) {
     throw new Refusal(
       'carParkUnavailable',
@@ -21,4 +21,10 @@ export async function readOrderableCarPark(
     );
   }
   return { carPark, area };
+}
+
+export async function readOrderableCarPark(db: Firestore, carParkId: string): Promise<OrderableCarPark> {
+  const carPark = await readDocument(getReference(db, 'carParks', carParkId));
+  const area = carPark && (await readDocument(getReference(db, 'serviceAreas', carPark.serviceAreaId)));
+  return requireOrderableCarPark(carPark, area);
 }

@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import isEqual from 'lodash/isEqual';
 
 import type { Order } from '@/domain/model/order';
@@ -9,7 +9,7 @@ import { isOpenStatus } from '@/domain/orders/status';
 import { Refusal } from '@/domain/refusal';
 
 import { readBusinessSettings } from '../core/businessSettings';
-import { getReference, readDocument } from '../core/firestore';
+import { getReference, readDocument, readDocuments } from '../core/firestore';
 import type { Services } from '../core/services';
 import { clearDispatchAttention } from '../dispatch/dispatchAttention';
 import { issueInvoice } from '../invoices/issueInvoice';
@@ -19,6 +19,7 @@ import { planPayment } from '../payments/planPayment';
 import type { PushMessage } from '../providers/pushSender';
 import { recordTotalsChange } from '../reports/dailyTotals';
 import { recordSpendingChange } from '../reports/monthlySpending';
+import { removeBooking } from '../serviceAreas/bookings';
 import { updateOrderAttention } from './orderAttention';
 import type { OrderChange } from './orderChange';
 import { describeOrderChange } from './orderMessages';
@@ -35,6 +36,12 @@ export interface OrderContext {
 
 /** Returns the changed order, or `context.order` itself for no change. It may run more than once. */
 export type OrderMutation = (context: OrderContext) => Order | Promise<Order>;
+
+interface OrderKey {
+  orderId: string;
+  /** The order's owner. If the caller knows it, both documents are read in one round trip. */
+  userId?: string;
+}
 
 interface CommitResult {
   order: Order;
@@ -64,8 +71,10 @@ async function writeDerivedDocuments(
   change: OrderChange,
 ): Promise<void> {
   const { before, after, customer } = change;
-  if (isOpenStatus(before.status) && !isOpenStatus(after.status))
+  if (isOpenStatus(before.status) && !isOpenStatus(after.status)) {
     releaseCarAndCredit(services, transaction, after);
+    removeBooking(services, transaction, after);
+  }
   if (after.invoiceRevision > before.invoiceRevision) {
     issueInvoice(services, transaction, {
       order: after,
@@ -108,20 +117,30 @@ async function writeOrder(
   return { order: after, customer, newAttempt: attempt, message };
 }
 
+async function readOrderAndCustomer(
+  db: Firestore,
+  transaction: Transaction,
+  { orderId, userId }: OrderKey,
+): Promise<[Order | null, User | null]> {
+  const orderReference = getReference(db, 'orders', orderId);
+  if (userId) return readDocuments(transaction, [orderReference, getReference(db, 'users', userId)]);
+  const order = await readDocument(orderReference, transaction);
+  return [order, order && (await readDocument(getReference(db, 'users', order.userId), transaction))];
+}
+
 /**
  * Applies `mutate` and, in the same transaction, everything that follows from it: the next payment attempt,
- * car lock, fee credit, driver's job, invoice, attention items, totals and notification.
+ * car lock, fee credit, booking, driver's job, invoice, attention items, totals and notification.
  */
 export async function runOrderTransaction(
   services: Services,
-  orderId: string,
+  key: OrderKey,
   mutate: OrderMutation,
 ): Promise<CommitResult> {
   const { db } = services;
   const result = await db.runTransaction(async (transaction): Promise<CommitResult> => {
-    const order = await readDocument(getReference(db, 'orders', orderId), transaction);
+    const [order, customer] = await readOrderAndCustomer(db, transaction, key);
     if (!order) throw new Refusal('notFound', ORDER_NOT_FOUND_MESSAGE);
-    const customer = await readDocument(getReference(db, 'users', order.userId), transaction);
     const context = { order, customer, transaction };
     const changedOrder = await mutate(context);
     if (changedOrder === order) return { order, customer, newAttempt: null, message: null };

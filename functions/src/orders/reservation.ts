@@ -7,6 +7,7 @@ import { getReference, readDocument } from '../core/firestore';
 import type { Services } from '../core/services';
 import { recordCreditMovement } from '../credits/ledger';
 import { applyPaymentResult, closeAttempt } from '../payments/applyPaymentResult';
+import { addBooking } from '../serviceAreas/bookings';
 
 /** Takes the car lock and the fee credit for `order`. */
 export function reserveCarAndCredit(services: Services, transaction: Transaction, order: Order): void {
@@ -60,6 +61,7 @@ export async function resolveReservation(
     };
     const { carPark, level, bay, notes } = order;
     transaction.create(getReference(db, 'orders', order.id), order);
+    addBooking(services, transaction, order);
     transaction.update(getReference(db, 'cars', order.carId), { lastSpot: { carPark, level, bay, notes } });
   });
 }

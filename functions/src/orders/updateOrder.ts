@@ -10,7 +10,7 @@ export async function updateOrder(
   orderId: string,
   mutate: OrderMutation,
 ): Promise<Order> {
-  const { order, newAttempt } = await runOrderTransaction(services, orderId, mutate);
+  const { order, newAttempt } = await runOrderTransaction(services, { orderId }, mutate);
   if (newAttempt) await settleAttempt(services, newAttempt, { isRetry: false });
   return order;
 }

@@ -7,12 +7,16 @@ import type { Card, User } from '@/domain/model/user';
 import { getMaxRequestLitres } from '@/domain/orders/amounts';
 import { Refusal } from '@/domain/refusal';
 
-import { readOrderableCarPark } from '../carParks/orderableCarPark';
+import { requireOrderableCarPark, type OrderableCarPark } from '../carParks/orderableCarPark';
+import { getReference, readDocuments } from '../core/firestore';
 import type { Services } from '../core/services';
 import { getServiceFee } from '../credits/fees';
 import { findDefaultCard } from '../payments/planPayment';
-import { isWindowSoldOut, listDeliveryWindows } from '../serviceAreas/windows';
+import { findSoldOutWindows } from '../serviceAreas/bookings';
+import { listDeliveryWindows } from '../serviceAreas/windows';
 import type { ValidOrderRequest } from './draftOrder';
+
+const QUOTE_EXPIRED_MESSAGE = 'That price has expired. Check the new price and confirm.';
 
 interface OrderRequest {
   input: OperationInput<'placeOrder'>;
@@ -51,9 +55,21 @@ function validatePayment({ input, customer }: OrderRequest): Card {
 
 function validateQuote({ customer, quote }: OrderRequest, car: Car, now: number): PriceQuote {
   if (!quote || quote.userId !== customer.id || quote.fuelGrade !== car.fuelGrade || now > quote.expiresAt) {
-    throw new Refusal('quoteExpired', 'That price has expired. Check the new price and confirm.');
+    throw new Refusal('quoteExpired', QUOTE_EXPIRED_MESSAGE);
   }
   return quote;
+}
+
+async function validateCarPark({ db }: Services, quote: PriceQuote): Promise<OrderableCarPark> {
+  const [carPark, area] = await readDocuments(db, [
+    getReference(db, 'carParks', quote.carParkId),
+    getReference(db, 'serviceAreas', quote.serviceAreaId),
+  ]);
+  // The quote used the list price of the area that the car park was in at the time.
+  if (carPark && carPark.serviceAreaId !== quote.serviceAreaId) {
+    throw new Refusal('quoteExpired', QUOTE_EXPIRED_MESSAGE);
+  }
+  return requireOrderableCarPark(carPark, area);
 }
 
 async function validateWindow(
@@ -63,7 +79,7 @@ async function validateWindow(
 ): Promise<DeliveryWindow> {
   const window = listDeliveryWindows(area, clock.now()).find((option) => option.windowStart === windowStart);
   if (!window) throw new Refusal('windowUnavailable', 'That time is no longer available. Choose another.');
-  if (await isWindowSoldOut(db, area, windowStart)) {
+  if ((await findSoldOutWindows(db, area, [window])).length > 0) {
     throw new Refusal('windowUnavailable', 'That time has sold out. Choose another.');
   }
   return window;
@@ -78,7 +94,7 @@ export async function validateOrderRequest(
   const car = validateCar(request);
   const card = validatePayment(request);
   const quote = validateQuote(request, car, services.clock.now());
-  const { carPark, area } = await readOrderableCarPark(services.db, quote.carParkId);
+  const { carPark, area } = await validateCarPark(services, quote);
   if (carPark.type === 'workplace' && !input.isStaffConfirmed) {
     throw new Refusal(
       'invalidInput',

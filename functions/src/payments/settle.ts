@@ -18,7 +18,7 @@ async function recordResult(
     await resolveReservation(services, attempt, result);
     return null;
   }
-  const { newAttempt } = await runOrderTransaction(services, attempt.orderId, ({ order, transaction }) => {
+  const { newAttempt } = await runOrderTransaction(services, attempt, ({ order, transaction }) => {
     if (order.payment.pendingAttemptId !== attempt.id) return order;
     transaction.set(getReference(services.db, 'paymentAttempts', attempt.id), closeAttempt(attempt, result));
     return applyPaymentResult(order, attempt, result);

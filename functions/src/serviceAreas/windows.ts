@@ -2,7 +2,6 @@ import { tzOffset } from '@date-fns/tz';
 import type { Firestore } from 'firebase-admin/firestore';
 import range from 'lodash/range';
 
-import { OPEN_STATUSES } from '@/domain/model/order';
 import {
   WINDOW_HOURS,
   type DeliveryWindow,
@@ -12,7 +11,7 @@ import {
 import { formatHourRange } from '@/domain/openingHours';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toLocalDate } from '@/domain/time';
 
-import { getCollection } from '../core/firestore';
+import { findSoldOutWindows } from './bookings';
 
 const WINDOW_MS = WINDOW_HOURS * HOUR_MS;
 const LEAD_TIME_MS = 2 * HOUR_MS;
@@ -20,7 +19,6 @@ const LEAD_TIME_MS = 2 * HOUR_MS;
 const STEP_MS = 30 * MINUTE_MS;
 
 type OpeningHours = Pick<ServiceArea, 'timezone' | 'openingHour' | 'closingHour'>;
-type Capacity = Pick<ServiceArea, 'id' | 'jobsPerWindow'>;
 
 export function getUtcOffsetMinutes(timezone: string, timestamp: number): number {
   return tzOffset(timezone, new Date(timestamp));
@@ -56,37 +54,17 @@ export function listDeliveryWindows(area: OpeningHours, now: number): DeliveryWi
     .filter((window) => window.serviceDate <= tomorrow);
 }
 
-/** Whether `jobsPerWindow` or more open orders have a `windowStart` from `from` to `to`, inclusive. */
-async function isCapacityReached(db: Firestore, area: Capacity, from: number, to: number): Promise<boolean> {
-  const snapshot = await getCollection(db, 'orders')
-    .where('serviceAreaId', '==', area.id)
-    .where('status', 'in', OPEN_STATUSES)
-    .where('windowStart', '>=', from)
-    .where('windowStart', '<=', to)
-    .limit(area.jobsPerWindow)
-    .count()
-    .get();
-  return snapshot.data().count >= area.jobsPerWindow;
-}
-
-/** Reads outside any transaction, so simultaneous orders may overshoot the capacity slightly. */
-export function isWindowSoldOut(db: Firestore, area: Capacity, windowStart: number): Promise<boolean> {
-  return isCapacityReached(db, area, windowStart, windowStart);
-}
-
 export async function readWindowOptions(
   db: Firestore,
   area: ServiceArea,
   now: number,
 ): Promise<WindowOption[]> {
   const today = toLocalDate(now, getUtcOffsetMinutes(area.timezone, now));
-  // One count replaces a count per window while all upcoming orders together would not fill one.
-  const canBeSoldOut = await isCapacityReached(db, area, now + LEAD_TIME_MS, Number.MAX_SAFE_INTEGER);
-  return Promise.all(
-    listDeliveryWindows(area, now).map(async (window) => ({
-      ...window,
-      dayLabel: window.serviceDate === today ? 'Today' : 'Tomorrow',
-      soldOut: canBeSoldOut && (await isWindowSoldOut(db, area, window.windowStart)),
-    })),
-  );
+  const windows = listDeliveryWindows(area, now);
+  const soldOutWindows = await findSoldOutWindows(db, area, windows);
+  return windows.map((window) => ({
+    ...window,
+    dayLabel: window.serviceDate === today ? 'Today' : 'Tomorrow',
+    soldOut: soldOutWindows.includes(window),
+  }));
 }

@@ -121,6 +121,16 @@ test('refuses a quote that is over 30 minutes old', async () => {
   });
 });
 
+test('refuses a quote from before its car park moved to another area', async () => {
+  const scenario = await createScenario(backend);
+  const input = await buildOrderInput(scenario);
+  await backend.db.doc(`carParks/${scenario.carPark.id}`).update({ serviceAreaId: 'newcastle' });
+
+  await expect(backend.call(scenario.customer, 'placeOrder', input)).rejects.toMatchObject({
+    code: 'quoteExpired',
+  });
+});
+
 test('refuses a quote for another grade than the car takes', async () => {
   const scenario = await createScenario(backend);
   const dieselCar = await createCar(backend, scenario.customer, { fuelGrade: 'premiumDiesel' });

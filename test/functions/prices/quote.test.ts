@@ -3,7 +3,15 @@ import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { consumeRateLimit } from '@/functions/src/core/rateLimit';
 import { readLocalPrices } from '@/functions/src/prices/localPrices';
 import { setUpBackend, START_TIME } from '@/test/support/backend';
-import { createCarPark, createScenario, placeOrder, setStationPrices } from '@/test/support/fixtures';
+import {
+  addCard,
+  createCar,
+  createCarPark,
+  createScenario,
+  createUser,
+  placeOrder,
+  setStationPrices,
+} from '@/test/support/fixtures';
 import { buildAreaInput, buildSquare, SYDNEY_CENTRE } from '@/test/support/priceBuilders';
 
 const backend = setUpBackend();
@@ -77,6 +85,32 @@ describe('a window at its capacity', () => {
     const order = await placeOrder(scenario);
     await backend.call(scenario.customer, 'cancelOrder', { orderId: order.id });
     expect(await listSoldOutStarts(scenario)).toEqual([]);
+  });
+
+  test('does not count an order whose hold was declined', async () => {
+    const scenario = await createScenario(backend, { area: { jobsPerWindow: 1 }, cardBehaviour: 'declines' });
+    await expect(placeOrder(scenario)).rejects.toMatchObject({ code: 'cardDeclined' });
+    expect(await listSoldOutStarts(scenario)).toEqual([]);
+  });
+
+  test('counts a replayed order once', async () => {
+    const scenario = await createScenario(backend, { area: { jobsPerWindow: 2 } });
+    const order = await placeOrder(scenario);
+    await placeOrder(scenario, { orderId: order.id });
+    expect(await listSoldOutStarts(scenario)).toEqual([]);
+  });
+
+  test('counts every one of several simultaneous orders', async () => {
+    const orderCount = 8;
+    const scenario = await createScenario(backend, { area: { jobsPerWindow: orderCount } });
+    const [order] = await Promise.all(
+      Array.from({ length: orderCount }, async () => {
+        const customer = await createUser(backend);
+        await addCard(backend, customer);
+        return placeOrder({ ...scenario, customer, car: await createCar(backend, customer) });
+      }),
+    );
+    expect(await listSoldOutStarts(scenario)).toEqual([order.windowStart]);
   });
 });
 
