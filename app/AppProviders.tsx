@@ -15,7 +15,7 @@ import { SessionContext, useSessionState } from '@/hooks/useSession';
 import { trackCallOutcomes } from '@/lib/backend/callOutcomes';
 import { monitorConnectivity } from '@/lib/connectivity';
 import { recordIncomingLinks } from '@/lib/links';
-import { createQueryClient } from '@/lib/queryCache';
+import { createQueryClient } from '@/lib/queryClient';
 import type { AppServices } from '@/lib/services';
 import { setPendingLink } from '@/store/pendingLink';
 

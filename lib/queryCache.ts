@@ -1,15 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type Query, type QueryOptions } from '@tanstack/react-query';
+import type { Query, QueryClient, QueryOptions } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
   type PersistedClient,
+  type Persister,
 } from '@tanstack/react-query-persist-client';
 import noop from 'lodash/noop';
+import throttle from 'lodash/throttle';
 
 import type { Role } from '@/domain/model/user';
-import { Refusal } from '@/domain/refusal';
+import { createQueryClient } from '@/lib/queryClient';
 import { getUserStorageKey } from '@/lib/userStorage';
 
 /** Increment when a cached document or result changes shape. Caches of other versions are discarded. */
@@ -17,24 +18,11 @@ const CACHE_FORMAT_VERSION = 1;
 /** Leaves room for the envelope within 1 MB. */
 const MAX_QUERY_BYTES = 950_000;
 const SAVE_INTERVAL_MS = 250;
-const MAX_RETRY_COUNT = 2;
 
 export interface UserCache {
   client: QueryClient;
   /** Stops saving. The stored copy is left in place. */
   close(): void;
-}
-
-export function createQueryClient(): QueryClient {
-  return new QueryClient({
-    defaultOptions: {
-      queries: {
-        retry: (failureCount, error) => !(error instanceof Refusal) && failureCount < MAX_RETRY_COUNT,
-      },
-      // An offline mutation fails immediately instead of running later without the user's knowledge.
-      mutations: { networkMode: 'always', gcTime: 0 },
-    },
-  });
 }
 
 /** Query options that include a query in the saved cache, or leave it out. */
@@ -67,20 +55,28 @@ function serializeCache(cache: PersistedClient): string {
   return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
 }
 
+/** React Query's own persister stops saving while the device clock is behind the time of its last save. */
+function createPersister(key: string): Persister & { cancelPendingSave: () => void } {
+  // After a failed write, the next change saves the whole cache again.
+  const saveCache = throttle(
+    (cache: PersistedClient) => AsyncStorage.setItem(key, serializeCache(cache)).catch(noop),
+    SAVE_INTERVAL_MS,
+  );
+
+  return {
+    persistClient: saveCache,
+    cancelPendingSave: saveCache.cancel,
+    removeClient: () => AsyncStorage.removeItem(key),
+    async restoreClient(): Promise<PersistedClient | undefined> {
+      const json = await AsyncStorage.getItem(key);
+      return json === null ? undefined : JSON.parse(json);
+    },
+  };
+}
+
 /** Restores the user's cache and saves each later change. A cache saved under another role is discarded. */
 export async function openUserCache(userId: string, role: Role): Promise<UserCache> {
-  let isOpen = true;
-  const persister = createAsyncStoragePersister({
-    key: getUserStorageKey(userId, 'cache'),
-    throttleTime: SAVE_INTERVAL_MS,
-    serialize: serializeCache,
-    storage: {
-      getItem: (key) => AsyncStorage.getItem(key),
-      removeItem: (key) => AsyncStorage.removeItem(key),
-      // A throttled save can run after sign-out has cleared the storage.
-      setItem: (key, value) => (isOpen ? AsyncStorage.setItem(key, value) : undefined),
-    },
-  });
+  const persister = createPersister(getUserStorageKey(userId, 'cache'));
   const client = createQueryClient();
   const options = { queryClient: client, persister, buster: `${CACHE_FORMAT_VERSION}:${role}` };
 
@@ -96,8 +92,8 @@ export async function openUserCache(userId: string, role: Role): Promise<UserCac
   return {
     client,
     close(): void {
-      isOpen = false;
       unsubscribe();
+      persister.cancelPendingSave();
     },
   };
 }
