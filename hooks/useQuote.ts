@@ -11,12 +11,16 @@ function getUsableDurationMs({ quote }: QuoteOffer): number {
   return quote.expiresAt - quote.computedAt - EXPIRY_MARGIN_MS;
 }
 
-/** Requests a new quote on every mount, and again when it expires. A null `input` disables it. */
+/**
+ * Requests a new quote when the current one expires, and on every mount, reconnection and return to the
+ * foreground. `staleTime` is not used because it is measured on the device clock. A null `input` disables it.
+ */
 export function useQuote(input: OperationInput<'getQuote'> | null): OperationQuery<'getQuote'> {
   return useOperationQuery('getQuote', input, {
     gcTime: 0,
     refetchOnMount: 'always',
-    staleTime: ({ state }) => (state.data ? getUsableDurationMs(state.data) : 0),
+    refetchOnReconnect: 'always',
+    refetchOnWindowFocus: 'always',
     refetchInterval: ({ state }) => (state.data ? getUsableDurationMs(state.data) : false),
   });
 }
