@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import noop from 'lodash/noop';
-import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+import isPlainObject from 'lodash/isPlainObject';
+import { persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CompletionDraft } from '@/domain/jobs/completionDraft';
@@ -10,6 +10,7 @@ import { isOnline } from '@/lib/connectivity';
 import type { AppServices } from '@/lib/services';
 import { getUserStorageKey } from '@/lib/userStorage';
 
+import { createJsonStorage } from './jsonStorage';
 import { openOutbox, type Outbox } from './outbox/openOutbox';
 import { calculateBackoffMs } from './outbox/scheduler';
 import { createOutboxStorage } from './outbox/storage';
@@ -26,19 +27,12 @@ export interface DriverStores {
   drafts: StoreApi<CompletionDrafts>;
 }
 
-/** The state stays in memory after a failed write, and the next change writes all of it again. */
-const bestEffortStorage: StateStorage = {
-  getItem: (key) => AsyncStorage.getItem(key),
-  setItem: (key, value) => AsyncStorage.setItem(key, value).catch(noop),
-  removeItem: (key) => AsyncStorage.removeItem(key),
-};
-
 async function openPersistedStore<State>(key: string, initialState: State): Promise<StoreApi<State>> {
   const store = createStore<State>()(
     persist(() => initialState, {
       name: key,
       version: FORMAT_VERSION,
-      storage: createJSONStorage(() => bestEffortStorage),
+      storage: createJsonStorage<State>(isPlainObject),
       migrate: () => initialState,
       skipHydration: true,
     }),
