@@ -1,14 +1,15 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { OrderRequest } from '@/domain/orders/draft';
 import { isRefusal } from '@/lib/errors';
-import { loadOrderDraft, resetOrderDraft, updateOrderDraft, useOrderDraft } from '@/store/orderDraft';
+import { resetOrderDraft, updateOrderDraft, useOrderDraft } from '@/store/orderDraft';
 
-import { getOperationKey, useOperationMutation } from './useOperation';
+import { getOperationKey } from './useOperation';
 import { useIsOrderPlaced } from './useOrders';
-import { useSession } from './useSession';
+import { useServices } from './useServices';
+import { useSingleFlightMutation } from './useSingleFlightMutation';
 
 export interface OrderPlacement {
   isPending: boolean;
@@ -19,18 +20,37 @@ export interface OrderPlacement {
 
 /** Calls `onPlaced` when the order exists, whether the reply or the listener reports it first. */
 export function usePlaceOrder(onPlaced: (orderId: string) => void): OrderPlacement {
+  const { call } = useServices().backend;
   const client = useQueryClient();
-  const mutation = useOperationMutation('placeOrder', {
+  // Unlike the draft's id, this remains when `useOrderDraftSync` resets the draft.
+  const [lastSentOrderId, setLastSentOrderId] = useState<string | null>(null);
+
+  /** The draft keeps the order's id until the outcome is known, so that a retry is a replay. */
+  async function sendOrder(request: OrderRequest): Promise<void> {
+    const earlierOrderId = useOrderDraft.getState().orderId;
+    const orderId = earlierOrderId ?? randomUUID();
+    setLastSentOrderId(orderId);
+    updateOrderDraft({ orderId, carId: request.carId, windowStart: request.windowStart });
+
+    await call('placeOrder', { ...request, orderId }).catch((error: unknown) => {
+      if (!isRefusal(error, 'cardDeclined')) throw error;
+      updateOrderDraft({ orderId: null });
+      if (earlierOrderId === null) throw error;
+      // A replay reports the decline of the earlier submission, so the current card has not been tried yet.
+      return sendOrder(request);
+    });
+  }
+
+  const mutation = useSingleFlightMutation({
+    mutationFn: sendOrder,
     onError: (error) => {
-      // A replay of the same id would return the same decline.
-      if (isRefusal(error, 'cardDeclined')) updateOrderDraft({ orderId: null });
       if (isRefusal(error, 'quoteExpired', 'feeChanged', 'windowUnavailable')) {
         void client.invalidateQueries({ queryKey: getOperationKey('getQuote') });
       }
     },
   });
   const draftOrderId = useOrderDraft((draft) => draft.orderId);
-  const submittedOrderId = mutation.variables?.orderId ?? draftOrderId;
+  const submittedOrderId = lastSentOrderId ?? draftOrderId;
   const isPlaced = useIsOrderPlaced(submittedOrderId) || mutation.isSuccess;
   const handlePlaced = useEffectEvent(onPlaced);
 
@@ -40,25 +60,10 @@ export function usePlaceOrder(onPlaced: (orderId: string) => void): OrderPlaceme
     resetOrderDraft();
   }, [isPlaced, submittedOrderId]);
 
-  function submit(request: OrderRequest): void {
-    const orderId = useOrderDraft.getState().orderId ?? randomUUID();
-    updateOrderDraft({ orderId, carId: request.carId, windowStart: request.windowStart });
-    mutation.mutate({ ...request, orderId });
-  }
-
-  return { isPending: mutation.isPending, error: mutation.error, submit, clearError: mutation.reset };
-}
-
-/** Loads the user's saved draft, and discards it if its order was placed while the order form was closed. */
-export function useOrderDraftSync(): void {
-  const { userId } = useSession();
-  const isPlaced = useIsOrderPlaced(useOrderDraft((draft) => draft.orderId));
-
-  useEffect(() => {
-    void loadOrderDraft(userId);
-  }, [userId]);
-
-  useEffect(() => {
-    if (isPlaced) resetOrderDraft();
-  }, [isPlaced]);
+  return {
+    isPending: mutation.isPending,
+    error: mutation.error,
+    submit: mutation.mutate,
+    clearError: mutation.reset,
+  };
 }

@@ -8,7 +8,7 @@ import { LinkedNavigationContainer } from '@/app/LinkedNavigationContainer';
 import { createTabOptions, renderTabBar } from '@/components/ui/navigation';
 import { useAutomaticPurchaseRestore } from '@/hooks/useCredits';
 import { useOrderHistory } from '@/hooks/useOrders';
-import { useOrderDraftSync } from '@/hooks/usePlaceOrder';
+import { useOrderDraftSync } from '@/hooks/useOrderDraftSync';
 
 import { AddCarScreen } from './cars/AddCarScreen';
 import { EditCarScreen } from './cars/EditCarScreen';
