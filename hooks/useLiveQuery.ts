@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { CollectionName, Collections } from '@/domain/model/collections';
 import type { ListQuery } from '@/lib/backend/types';
 import { findListedDocument, getDocumentKey, getListKey, updateCachedDocuments } from '@/lib/documentCache';
+import { PermissionDeniedError } from '@/lib/errors';
 import { getLiveQueryOptions } from '@/lib/liveQuery';
 import { getCacheOptions } from '@/lib/queryCache';
 
@@ -12,6 +13,11 @@ import { useServices } from './useServices';
 interface LiveQueryOptions {
   /** Pass `false` to keep the data out of the cache that is saved on the phone. */
   persist?: boolean;
+}
+
+interface LiveDocumentOptions extends LiveQueryOptions {
+  /** For an id from a link: the security rules deny the read of another account's document. */
+  treatDeniedAsMissing?: boolean;
 }
 
 export interface PagedList<Item> extends Pick<UseQueryResult<Item[]>, 'data' | 'error' | 'refetch'> {
@@ -24,7 +30,7 @@ export interface PagedList<Item> extends Pick<UseQueryResult<Item[]>, 'data' | '
 export function useLiveDocument<Name extends CollectionName>(
   collection: Name,
   id: string | null | undefined,
-  { persist = true }: LiveQueryOptions = {},
+  { persist = true, treatDeniedAsMissing = false }: LiveDocumentOptions = {},
 ): UseQueryResult<Collections[Name] | null> {
   const { database } = useServices().backend;
   const client = useQueryClient();
@@ -33,7 +39,16 @@ export function useLiveDocument<Name extends CollectionName>(
     ...getLiveQueryOptions<Collections[Name] | null>(
       client,
       getDocumentKey(collection, id ?? null),
-      id ? (observer) => database.watchDocument(collection, id, observer) : null,
+      id
+        ? ({ onData, onError }) =>
+            database.watchDocument(collection, id, {
+              onData,
+              onError: (error) =>
+                treatDeniedAsMissing && error instanceof PermissionDeniedError
+                  ? onData(null)
+                  : onError(error),
+            })
+        : null,
     ),
     // A document opened from a list shows immediately, also offline.
     initialData: () => (id ? findListedDocument(client, collection, id) : undefined),

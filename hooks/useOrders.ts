@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { OPEN_STATUSES, type Order, type OrderStatus } from '@/domain/model/order';
 import type { ListQuery } from '@/lib/backend/types';
 
-import { useLiveList, usePagedLiveList, type PagedList } from './useLiveQuery';
+import { useLiveDocument, useLiveList, usePagedLiveList, type PagedList } from './useLiveQuery';
 import { useSession } from './useSession';
 
 const PAGE_SIZE = 20;
@@ -29,6 +29,11 @@ export function useRecentFills(): UseQueryResult<Order[]> {
 
 export function useOrderHistory(statuses?: readonly OrderStatus[]): PagedList<Order> {
   return usePagedLiveList(useOrderListQuery(statuses), PAGE_SIZE);
+}
+
+/** `data` is null if the order does not exist or belongs to another account. */
+export function useOrder(orderId: string): UseQueryResult<Order | null> {
+  return useLiveDocument('orders', orderId, { treatDeniedAsMissing: true });
 }
 
 export function useIsOrderPlaced(orderId: string | null | undefined): boolean {

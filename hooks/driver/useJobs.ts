@@ -87,10 +87,16 @@ export function useJobs(): JobsQuery {
 export function useJob(jobId: string): JobQuery {
   const jobs = useJobs();
   const recentJob = jobs.data?.find(({ id }) => id === jobId);
-  const olderJob = useLiveDocument('jobs', jobs.data && !recentJob ? jobId : null, { persist: false });
+  const olderJob = useLiveDocument('jobs', jobs.data && !recentJob ? jobId : null, {
+    persist: false,
+    treatDeniedAsMissing: true,
+  });
   if (!jobs.data || recentJob) return { ...jobs, data: recentJob };
-  // The security rules deny the read of a missing job or another driver's, which fails the listener.
-  return { ...jobs, data: olderJob.failureCount > 0 ? null : olderJob.data && toDriverJob(olderJob.data) };
+  return {
+    data: olderJob.data && toDriverJob(olderJob.data),
+    error: olderJob.error,
+    refetch: olderJob.refetch,
+  };
 }
 
 /** Newest first. A day that is only partly loaded is left out, because its totals would be wrong. */

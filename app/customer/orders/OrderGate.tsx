@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { QueryView, Screen } from '@/components/ui/primitives';
 import type { Order } from '@/domain/model/order';
-import { useLiveDocument } from '@/hooks/useLiveQuery';
+import { useOrder } from '@/hooks/useOrders';
 
 interface OrderGateProps {
   orderId: string;
@@ -11,7 +11,7 @@ interface OrderGateProps {
 
 /** Renders a screen for the live order, or the reason that the order is not available. */
 export function OrderGate({ orderId, children }: OrderGateProps): ReactElement {
-  const query = useLiveDocument('orders', orderId);
+  const query = useOrder(orderId);
   if (query.data) return children(query.data);
 
   return (
