@@ -9,14 +9,21 @@ const POSITION_TIMEOUT_MS = 8_000;
 
 async function getRecentPosition(): Promise<Location.LocationObject> {
   const lastKnown = await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS });
-  return lastKnown ?? Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced });
+  // Android's settings dialog would otherwise interrupt a driver at every heartbeat while location is off.
+  const options = { accuracy: Location.Accuracy.Balanced, mayShowUserSettingsDialog: false };
+  return lastKnown ?? Location.getCurrentPositionAsync(options);
+}
+
+/** On Android, even a request that is already granted pauses the app, and resuming refetches its queries. */
+async function ensurePermission(): Promise<boolean> {
+  const { granted } = await Location.getForegroundPermissionsAsync();
+  return granted || (await Location.requestForegroundPermissionsAsync()).granted;
 }
 
 export const deviceLocation: LocationService = {
   async requestPosition(): Promise<LocationResult> {
     try {
-      const permission = await Location.requestForegroundPermissionsAsync();
-      if (!permission.granted) return { status: 'denied' };
+      if (!(await ensurePermission())) return { status: 'denied' };
       const { coords } = await rejectAfterTimeout(getRecentPosition(), POSITION_TIMEOUT_MS);
       return { status: 'granted', position: { lat: coords.latitude, lng: coords.longitude } };
     } catch {
