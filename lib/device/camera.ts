@@ -13,11 +13,23 @@ const ENCODINGS = [
 ];
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
 
-async function encodeJpeg(asset: ImagePicker.ImagePickerAsset): Promise<string> {
-  for (const { width, compress } of ENCODINGS) {
-    const context = ImageManipulator.manipulate(asset.uri).resize({ width: Math.min(width, asset.width) });
-    const image = await context.renderAsync();
-    const { base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
+async function encodeJpeg(
+  asset: ImagePicker.ImagePickerAsset,
+  { width, compress }: (typeof ENCODINGS)[number],
+): Promise<string | undefined> {
+  const context = ImageManipulator.manipulate(asset.uri);
+  // `asset.width` is 0 if the system did not report it.
+  const image = await context.resize({ width: Math.min(width, asset.width || width) }).renderAsync();
+  const { base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
+  // The native bitmaps would otherwise stay in memory until the next garbage collection.
+  context.release();
+  image.release();
+  return base64;
+}
+
+async function encodeWithinSizeLimit(asset: ImagePicker.ImagePickerAsset): Promise<string> {
+  for (const encoding of ENCODINGS) {
+    const base64 = await encodeJpeg(asset, encoding);
     if (base64 && base64.length * BYTES_PER_BASE64_CHARACTER <= LIMITS.photoBytes) return base64;
   }
   throw new Error(`JPEG exceeds photoBytes=${LIMITS.photoBytes} at the lowest quality`);
@@ -35,6 +47,6 @@ export async function capturePhoto(
   if (!asset) return { status: 'cancelled' };
 
   const fileName = `${randomUUID()}.jpg`;
-  await writeFile(fileName, await encodeJpeg(asset));
+  await writeFile(fileName, await encodeWithinSizeLimit(asset));
   return { status: 'saved', fileName };
 }
