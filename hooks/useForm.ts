@@ -27,10 +27,12 @@ export function useForm<Values extends FormikValues, Schema extends AnyObjectSch
     validationSchema: schema,
     // Validating on blur would erase a refusal before the user has changed anything.
     validateOnBlur: false,
-    onSubmit: async (values, { setFieldError, setStatus }) => {
+    onSubmit: async (values, { resetForm, setFieldError, setStatus }) => {
       setStatus(undefined);
       try {
         await onSubmit(schema.cast(values, { stripUnknown: true }));
+        // The submitted values no longer count as unsaved input.
+        resetForm({ values });
       } catch (error) {
         if (isRefusal(error) && error.field && error.field in values)
           setFieldError(error.field, error.message);

@@ -44,13 +44,7 @@ function ServiceAreaForm({ area }: { area: ServiceArea | null }): ReactElement {
   }
 
   return (
-    <FormScreen
-      isWide
-      title={area?.city ?? 'Add a city'}
-      form={form}
-      submitLabel="Save city"
-      isDiscardable={waitlistOffer === 'afterSave'}
-    >
+    <FormScreen isWide title={area?.city ?? 'Add a city'} form={form} submitLabel="Save city">
       <Columns>
         <>
           <FormTextField name="city" label="City" autoCapitalize="words" />

@@ -40,7 +40,7 @@ export function FormScreen<Values>({
           </>
         }
       />
-      <DiscardGuard isDirty={form.dirty && !form.isSubmitting && !isDiscardable} />
+      <DiscardGuard isDirty={form.dirty && !isDiscardable} isSubmitting={form.isSubmitting} />
     </FormikProvider>
   );
 }
