@@ -1,6 +1,5 @@
 import { FormikProvider } from 'formik';
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import { CarIdentity, PhotoField } from '@/components/ui/driver';
 import { Banner, Button, ChoiceCard, Screen, showToast } from '@/components/ui/primitives';
@@ -26,10 +25,7 @@ function CompletionForm({ job }: { job: DriverJob }): ReactElement {
   const openNextJob = useOpenNextJob(job);
   const { recordActions, saveError } = useActionRecorder();
   const [reading, setReading] = useState<PumpReading | null>(null);
-  const { form, removeDraft } = useCompletionForm(job.id, (validReading) => {
-    Keyboard.dismiss();
-    setReading(validReading);
-  });
+  const { form, removeDraft } = useCompletionForm(job.id, setReading);
   const { isCarConfirmed, photoFileName } = form.values;
   const { takePhoto, ...photo } = useFuelCapPhoto(
     photoFileName,

@@ -1,5 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { radii, spacing } from '@/constants/layout';
 import { createStyles, useTheme, type Tone } from '@/constants/theme';
@@ -8,6 +7,7 @@ import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 interface BannerProps {
   tone?: Tone;
@@ -30,12 +30,7 @@ const TONE_ICONS: Record<Tone, IconName> = {
 export function Banner({ tone = 'info', icon, title, message, action }: BannerProps): ReactElement {
   const { tones } = useTheme();
   const styles = useStyles();
-  const errorText = tone === 'error' ? (title ?? message) : undefined;
-
-  useEffect(() => {
-    // iOS has no live regions.
-    if (errorText && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(errorText);
-  }, [errorText]);
+  useVoiceOverAnnouncement(tone === 'error' ? (title ?? message) : undefined);
 
   return (
     <Row

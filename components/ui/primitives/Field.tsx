@@ -6,6 +6,7 @@ import { createStyles } from '@/constants/theme';
 
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -21,6 +22,8 @@ export function Field({
   counter,
   children,
 }: FieldProps & { counter?: string; children: ReactNode }): ReactElement {
+  useVoiceOverAnnouncement(error);
+
   return (
     <Stack gap="xs">
       <Row justify="space-between">
@@ -33,7 +36,7 @@ export function Field({
       </Row>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="small" color="error">
+        <Text role="alert" accessibilityLiveRegion="polite" variant="small" color="error">
           {error}
         </Text>
       ) : null}

@@ -1,15 +1,16 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { fontFamilies } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/layout';
 import { createStyles, useTheme } from '@/constants/theme';
 
-import type { Option } from './Chip';
+import { ChipGroup, type Option } from './Chip';
 import { Field, useInputStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { SearchField } from './SearchField';
+import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 
 export interface SelectProps<Value> extends FieldProps {
@@ -52,9 +53,21 @@ export function Select<Value extends string | number>({
   const inputStyles = useInputStyles();
   const styles = useStyles();
   const dropdownRef = useRef<IDropdownRef>({ open: () => {}, close: () => {} });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   // Dropdown writes an index onto each item, so it receives copies.
   const items = options.map((option) => ({ ...option }));
   const selectedItem = items.find((item) => item.value === value);
+
+  /** Dropdown's list is inside one accessible view, and VoiceOver cannot reach the children of such a view. */
+  async function showOptions(): Promise<void> {
+    if (Platform.OS === 'ios' && (await AccessibilityInfo.isScreenReaderEnabled())) setIsSheetOpen(true);
+    else dropdownRef.current.open();
+  }
+
+  function selectFromSheet(selectedValue: Value): void {
+    setIsSheetOpen(false);
+    onChange(selectedValue);
+  }
 
   return (
     <Field label={label} hint={hint} error={error}>
@@ -93,10 +106,13 @@ export function Select<Value extends string | number>({
         <Touchable
           aria-label={`${label}, ${selectedItem?.label ?? placeholder}`}
           disabled={isDisabled}
-          onPress={() => dropdownRef.current.open()}
+          onPress={() => void showOptions()}
           style={StyleSheet.absoluteFill}
         />
       </View>
+      <Sheet isOpen={isSheetOpen} title={label} onClose={() => setIsSheetOpen(false)}>
+        <ChipGroup label={label} options={options} value={value} onChange={selectFromSheet} />
+      </Sheet>
     </Field>
   );
 }

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -54,6 +54,12 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  useEffect(() => {
+    // KeyboardAvoidingView does not avoid a keyboard that was already open when it mounted.
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
   if (!isOpen) return null;
 
   function closeSheet(): void {

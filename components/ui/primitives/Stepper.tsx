@@ -37,7 +37,7 @@ export function Stepper({
           onPress={() => onChange(Math.max(min, value - step))}
         />
         <Stack gap="none" align="center" fill>
-          <Text aria-live="polite" variant="display">
+          <Text accessibilityLiveRegion="polite" variant="display">
             {value}
             {unit ? <Text variant="heading" color="muted">{` ${unit}`}</Text> : null}
           </Text>

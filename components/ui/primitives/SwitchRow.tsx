@@ -22,7 +22,8 @@ export function SwitchRow({ value, isDisabled, onChange, ...rowProps }: SwitchRo
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={value}
           disabled={isDisabled}
           trackColor={{ false: colors.inputBorder, true: colors.primary }}

@@ -11,7 +11,7 @@ export function CreditBalance({ feeCredits }: { feeCredits: number }): ReactElem
           <Text variant="label" color="credit">
             Your balance
           </Text>
-          <Text aria-live="polite" variant="display" color="credit">
+          <Text accessibilityLiveRegion="polite" variant="display" color="credit">
             {formatCount(feeCredits, 'credit')}
           </Text>
           <Text variant="small" color="credit">
