@@ -7,7 +7,6 @@ import { useSingleFlightMutation, type Mutation } from './useSingleFlightMutatio
 export function useFilePicker(onPick: (file: TextFile) => void): Mutation {
   const { files } = useServices();
   return useSingleFlightMutation({
-    networkMode: 'always',
     mutationFn: async () => {
       const file = await files.pickTextFile();
       if (file) onPick(file);

@@ -4,11 +4,12 @@ import { Button, QueryView, showToast, Skeleton } from '@/components/ui/primitiv
 import { sizes } from '@/constants/layout';
 import type { AttentionItem, AttentionKind } from '@/domain/model/admin';
 import type { Order } from '@/domain/model/order';
+import type { FeedStatus } from '@/domain/model/price';
 import { getRefundableCents } from '@/domain/orders/amounts';
 import { getFeedProblem } from '@/domain/prices/feedHealth';
 import { useAdminDocument } from '@/hooks/useAdminRecords';
 import { useIsOnline } from '@/hooks/useConnectivity';
-import { useOperationMutation } from '@/hooks/useOperation';
+import { usePollFeed } from '@/hooks/usePriceSetup';
 import { getErrorMessage } from '@/lib/errors';
 
 import { ConflictButtons } from '../actions/ConflictButtons';
@@ -72,23 +73,22 @@ function OrderAttentionActions({ kind, subjectId, order }: OrderAttentionActions
   }
 }
 
+function showPollResult(status: FeedStatus): void {
+  const problem = getFeedProblem(status, status.lastAttemptAt);
+  if (problem) showToast(problem.detail, 'error');
+  else showToast('Prices updated');
+}
+
 function PollFeedButton(): ReactElement {
-  const poll = useOperationMutation('pollFeedNow', {
-    onSuccess: (status) => {
-      const problem = getFeedProblem(status, status.lastAttemptAt);
-      if (problem) showToast(problem.detail, 'error');
-      else showToast('Prices updated');
-    },
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
-  });
+  const poll = usePollFeed();
+
+  function pollFeed(): void {
+    // Unlike `mutate` callbacks, the promise also settles after a successful poll has removed this button.
+    poll.mutateAsync({}).then(showPollResult, (error) => showToast(getErrorMessage(error), 'error'));
+  }
+
   return (
-    <Button
-      label="Poll now"
-      variant="secondary"
-      size="small"
-      isLoading={poll.isPending}
-      onPress={() => poll.mutate({})}
-    />
+    <Button label="Poll now" variant="secondary" size="small" isLoading={poll.isPending} onPress={pollFeed} />
   );
 }
 
