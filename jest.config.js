@@ -48,7 +48,10 @@ function createPhoneProject(platform) {
     ],
     moduleNameMapper,
     modulePathIgnorePatterns,
-    setupFilesAfterEnv: ['<rootDir>/test/support/setupNativeMocks.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/setupNativeMocks.ts',
+      '<rootDir>/test/support/setupScreenTests.ts',
+    ],
   };
 }
 

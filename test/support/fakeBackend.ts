@@ -2,7 +2,7 @@ import get from 'lodash/get';
 import orderBy from 'lodash/orderBy';
 
 import type { User } from '@/domain/model/user';
-import { UnreachableError } from '@/lib/errors';
+import { PermissionDeniedError, UnreachableError } from '@/lib/errors';
 
 const FILTER_OPERATORS = {
   '==': (actual, operand) => actual === operand,
@@ -32,12 +32,19 @@ export interface FakeBackendOptions {
   user?: User | null;
   /** Stored documents by collection. */
   documents?: Record<string, { id: string }[]>;
+  /** The ids of documents that the security rules do not let the user read. */
+  deniedIds?: string[];
   /** Handlers by operation name. A handler throws a Refusal to refuse. */
   operations?: Record<string, (input) => unknown>;
 }
 
 /** An in-memory `Backend` for screen tests. The real one is tested in the browser, against the emulators. */
-export function createFakeBackend({ user = null, documents = {}, operations = {} }: FakeBackendOptions) {
+export function createFakeBackend({
+  user = null,
+  documents = {},
+  deniedIds = [],
+  operations = {},
+}: FakeBackendOptions) {
   const collections = { ...documents, users: [...(user ? [user] : []), ...(documents.users ?? [])] };
   const handlers = { ping: () => undefined, ...operations };
   const snapshotEmitters = new Set<() => void>();
@@ -109,7 +116,9 @@ export function createFakeBackend({ user = null, documents = {}, operations = {}
     },
     database: {
       watchDocument: (collection, id, observer) =>
-        watchSnapshots(() => readDocument(collection, id), observer),
+        deniedIds.includes(id)
+          ? addEmitter(snapshotEmitters, () => observer.onError(new PermissionDeniedError()))
+          : watchSnapshots(() => readDocument(collection, id), observer),
       watchList: (query, observer) =>
         watchSnapshots(() => runQuery(readCollection(query.collection), query), observer),
       updateDocument: jest.fn(async (collection, id, fields) =>

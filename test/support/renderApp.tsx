@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
-import { act, cleanup, configure, render, waitFor } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { cleanup, render, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 
@@ -15,25 +15,6 @@ import { setPendingLink } from '@/store/pendingLink';
 import { useIsUpdateRequired } from '@/store/updateRequired';
 
 import { createFakeBackend, type FakeBackendOptions } from './fakeBackend';
-
-// expo-linking reads the app manifest, which exists only in a built app.
-jest.mock('expo-linking', () => ({ createURL: (path) => `brimful://${path}`, getLinkingURL: jest.fn() }));
-
-// Garbage collection timers would otherwise keep the Jest process alive.
-function unrefTimer(timer) {
-  timer.unref?.();
-  return timer;
-}
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => unrefTimer(setTimeout(callback, delayMs)),
-  setInterval: (callback, delayMs) => unrefTimer(setInterval(callback, delayMs)),
-  clearTimeout: (timer) => clearTimeout(timer),
-  clearInterval: (timer) => clearInterval(timer),
-});
-notifyManager.setNotifyFunction((notify) => act(notify));
-
-// A screen's modules are compiled when it first renders, which can exceed the default timeout.
-configure({ asyncUtilTimeout: 20_000 });
 
 afterEach(async () => {
   cleanup();

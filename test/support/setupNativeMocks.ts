@@ -13,3 +13,6 @@ jest.mock(
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-maps', () => require('./mapsMock'));
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('expo-crypto', () => require('node:crypto'));
+// expo-linking reads the app manifest, which exists only in a built app.
+jest.mock('expo-linking', () => ({ createURL: (path) => `brimful://${path}`, getLinkingURL: jest.fn() }));

@@ -1,18 +1,23 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 
+import { enterText, pressControl } from '@/test/support/interactions';
 import { buildUser, renderApp } from '@/test/support/renderApp';
 
 jest.mock('expo-location');
 
 const CONTACT = { name: 'Mia Chen', mobile: '+61412345678' };
 
+beforeEach(() => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+});
+
 async function submitContactDetails() {
   const completeOnboarding = jest.fn(() => ({ waitlistCity: 'Perth' }));
   await renderApp({ user: buildUser({ name: '', mobile: '' }), operations: { completeOnboarding } });
-  fireEvent.changeText(await screen.findByLabelText('Full name'), ' Mia Chen ');
-  fireEvent.changeText(screen.getByLabelText('Mobile number'), '0412 345 678');
-  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  await enterText('Full name', ' Mia Chen ');
+  await enterText('Mobile number', '0412 345 678');
+  await pressControl('Continue');
   return completeOnboarding;
 }
 
@@ -20,8 +25,8 @@ test('with location denied, the user picks their city', async () => {
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
   const completeOnboarding = await submitContactDetails();
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Perth' }));
-  fireEvent.press(screen.getByRole('button', { name: /^Continue/ }));
+  await pressControl('Perth', 'radio');
+  await pressControl(/^Continue/);
 
   expect(await screen.findByText('Not available here yet')).toBeOnTheScreen();
   expect(completeOnboarding).toHaveBeenCalledWith({ ...CONTACT, position: null, city: 'Perth' });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { PushOffer } from '@/app/account/PushOffer';
+import { pressControl } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 const notification = {
@@ -62,7 +63,7 @@ test('declining the offer hides it without prompting for permission', async () =
   const push = createPush(GRANTED);
   await renderApp({ services: { push }, element: <PushOffer /> });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'No thanks' }));
+  await pressControl('No thanks');
 
   await waitFor(() => expect(screen.queryByText('Turn on notifications')).not.toBeOnTheScreen());
   expect(push.register).not.toHaveBeenCalled();

@@ -1,17 +1,18 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { convertAuthError } from '@/lib/backend/authErrors';
 import { TimeoutError } from '@/lib/timeout';
+import { enterText, pressControl } from '@/test/support/interactions';
 import { buildUser, renderApp } from '@/test/support/renderApp';
 
 test('a slow sign-in shows progress, then a retry message', async () => {
   const { backend } = await renderApp({ user: null });
   let rejectSignIn;
   backend.auth.signInWithPassword.mockReturnValue(new Promise((_resolve, reject) => (rejectSignIn = reject)));
-  fireEvent.changeText(await screen.findByLabelText('Email'), 'mia@example.test');
-  fireEvent.changeText(screen.getByLabelText('Password'), 'correct-password');
+  await enterText('Email', 'mia@example.test');
+  await enterText('Password', 'correct-password');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await pressControl('Sign in');
   await waitFor(() => expect(backend.auth.signInWithPassword).toHaveBeenCalled());
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeBusy();
   rejectSignIn(convertAuthError(new TimeoutError(20_000), ''));
@@ -23,23 +24,20 @@ test('a slow sign-in shows progress, then a retry message', async () => {
 });
 
 test('a new code can be requested once the countdown ends', async () => {
-  const startTime = Date.now();
-  const dateNow = jest.spyOn(Date, 'now').mockReturnValue(startTime);
   const requestSignInCode = jest.fn(() => ({ resendAfterSeconds: 60 }));
   await renderApp({
     user: null,
     path: 'sign-in/code?email=mia@example.test',
     operations: { requestSignInCode },
   });
-  fireEvent.press(await screen.findByRole('button', { name: 'Send code' }));
+  await pressControl('Send code');
   expect(await screen.findByRole('button', { name: 'Send a new code in 60 s' })).toBeDisabled();
 
-  dateNow.mockReturnValue(startTime + 60_000);
-  fireEvent.press(await screen.findByRole('button', { name: 'Send a new code' }));
+  jest.setSystemTime(Date.now() + 60_000);
+  await pressControl('Send a new code');
 
   await screen.findByRole('button', { name: 'Send a new code in 60 s' });
   expect(requestSignInCode).toHaveBeenCalledTimes(2);
-  dateNow.mockRestore();
 });
 
 test('a link opened while signed out is followed after sign-in', async () => {

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
+import { pressControl } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 function renderWorkplace(fields) {
@@ -25,7 +26,7 @@ test('an approved workplace shares its invitation through the share sheet', asyn
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await renderWorkplace({ status: 'approved' });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Share invitation' }));
+  await pressControl('Share invitation');
 
   expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('“Wattle Labs”') });
 });
@@ -33,7 +34,7 @@ test('an approved workplace shares its invitation through the share sheet', asyn
 test('a workplace needs a pin', async () => {
   await renderApp({ path: 'workplaces/new', operations: { searchCarParks: () => [] } });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Submit' }));
+  await pressControl('Submit');
 
   expect(await screen.findByRole('alert', { name: 'Tap the map to place the pin.' })).toBeOnTheScreen();
 });

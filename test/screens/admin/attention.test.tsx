@@ -1,11 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { AttentionKind } from '@/domain/model/admin';
 
 import { buildDeliveredOrder, buildOrder, buildQuote } from '@/test/support/documentBuilders';
+import { enterText, pressControl } from '@/test/support/interactions';
 import { buildUser, renderApp } from '@/test/support/renderApp';
-
-jest.mock('expo-crypto', () => require('node:crypto'));
 
 const CONFLICT = { id: 'subject-1', driverName: 'Sam Okafor', deliveredLitres: 38.5, price: buildQuote() };
 
@@ -26,10 +25,6 @@ function renderAttentionItem(kind: AttentionKind, order, operations = {}) {
     documents: { attention: [item], orders: order ? [order] : [], conflicts: [CONFLICT] },
     operations,
   });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test.each([
@@ -87,9 +82,9 @@ test.each([
     const handler = jest.fn();
     await renderAttentionItem(kind, order, { [operation]: handler });
 
-    await pressButton(buttonLabel);
-    fireEvent.changeText(screen.getByLabelText('Reason'), ' Checked ');
-    await pressButton(confirmLabel);
+    await pressControl(buttonLabel);
+    await enterText('Reason', ' Checked ');
+    await pressControl(confirmLabel);
 
     await waitFor(() => expect(screen.queryByLabelText('Reason')).not.toBeOnTheScreen());
     expect(handler.mock.calls).toEqual([[{ ...expectedInput, reason: 'Checked' }]]);
@@ -100,8 +95,8 @@ test('an action without a reason is not sent', async () => {
   const waiveOwing = jest.fn();
   await renderAttentionItem('owing', buildDeliveredOrder({ payment: { owingCents: 8592 } }), { waiveOwing });
 
-  await pressButton('Waive');
-  await pressButton('Waive $85.92');
+  await pressControl('Waive');
+  await pressControl('Waive $85.92');
 
   expect(await screen.findByText('Give a reason.')).toBeOnTheScreen();
   expect(waiveOwing).not.toHaveBeenCalled();

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { DEFAULT_DISPATCH_SETTINGS } from '@/domain/model/serviceArea';
 import { Refusal } from '@/domain/refusal';
 import { buildCar, buildOrder } from '@/test/support/documentBuilders';
+import { pressControl } from '@/test/support/interactions';
 import { buildUser, renderApp } from '@/test/support/renderApp';
 
 function buildArea(id: string, city: string) {
@@ -31,16 +32,16 @@ function renderBoard(operations = {}) {
 }
 
 async function assignOrderToSam() {
-  fireEvent.press(await screen.findByRole('checkbox', { name: /SYD111/ }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Assign 1 order' }));
-  fireEvent.press(await screen.findByRole('radio', { name: /Sam Okafor/ }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Assign to Sam' }));
+  await pressControl(/SYD111/, 'checkbox');
+  await pressControl('Assign 1 order');
+  await pressControl(/Sam Okafor/, 'radio');
+  await pressControl('Assign to Sam');
 }
 
 test('the city filter shows only that city’s orders', async () => {
   await renderBoard();
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Perth' }));
+  await pressControl('Perth', 'radio');
 
   expect(await screen.findByText('PER222')).toBeOnTheScreen();
   expect(screen.queryByText('SYD111')).toBeNull();

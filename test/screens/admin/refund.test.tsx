@@ -1,9 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildDeliveredOrder } from '@/test/support/documentBuilders';
+import { enterText, pressControl } from '@/test/support/interactions';
 import { buildUser, renderApp } from '@/test/support/renderApp';
-
-jest.mock('expo-crypto', () => require('node:crypto'));
 
 function renderOrder(refundOrder) {
   return renderApp({
@@ -15,10 +14,10 @@ function renderOrder(refundOrder) {
 }
 
 async function submitRefund(amount: string) {
-  fireEvent.press(await screen.findByRole('button', { name: 'Refund' }));
-  fireEvent.changeText(screen.getByLabelText('Amount in dollars'), amount);
-  fireEvent.press(screen.getByRole('button', { name: 'Late delivery' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Send refund' }));
+  await pressControl('Refund');
+  await enterText('Amount in dollars', amount);
+  await pressControl('Late delivery');
+  await pressControl('Send refund');
 }
 
 function waitForSheetToClose() {
@@ -45,7 +44,7 @@ test('a retry after an unknown outcome reuses its request id', async () => {
 
   await submitRefund('10');
   await screen.findByText('Something went wrong. Please try again.');
-  fireEvent.press(screen.getByRole('button', { name: 'Send refund' }));
+  await pressControl('Send refund');
   await waitForSheetToClose();
 
   const [firstId, secondId] = listRequestIds(refundOrder);

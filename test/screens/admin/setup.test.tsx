@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import range from 'lodash/range';
 
 import { mapGrades } from '@/domain/model/fuel';
 import { DEFAULT_AREA_SETTINGS, DEFAULT_DISPATCH_SETTINGS } from '@/domain/model/serviceArea';
 import { UnreachableError } from '@/lib/errors';
 import { buildCarPark } from '@/test/support/documentBuilders';
+import { pressControl } from '@/test/support/interactions';
 import { buildSquare, SYDNEY_CENTRE } from '@/test/support/priceBuilders';
 import { buildUser, renderApp } from '@/test/support/renderApp';
 
@@ -34,18 +35,11 @@ function renderSetup(path, { operations = {}, carParks = [], fileText = '' } = {
   });
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function startImport(importCarParks) {
   await renderSetup('car-parks/import', { fileText: CSV, operations: { importCarParks } });
-  await pressButton('Choose a CSV file');
-  await pressButton('Import 500 car parks');
+  await pressControl('Choose a CSV file');
+  await pressControl('Import 500 car parks');
 }
-
-// FlatList renders its later rows on a timer.
-jest.useFakeTimers();
 
 test('an import shows its progress', async () => {
   await startImport(jest.fn(() => new Promise(() => {})).mockResolvedValueOnce(BATCH_COUNTS));
@@ -60,14 +54,14 @@ test('an interrupted import says where it stopped and can be retried', async () 
 
 test('a file that is not GeoJSON leaves the boundary as it was', async () => {
   await renderSetup('city?serviceAreaId=sydney', { fileText: CSV });
-  await pressButton('Choose a GeoJSON file');
+  await pressControl('Choose a GeoJSON file');
   expect(await screen.findByText(/isn’t valid GeoJSON/)).toBeOnTheScreen();
   expect(screen.getByText(/The boundary shown has 5 points/)).toBeOnTheScreen();
 });
 
 test('saving a city that was already open does not offer the waitlist email again', async () => {
   await renderSetup('city?serviceAreaId=sydney', { operations: { saveServiceArea: () => undefined } });
-  await pressButton('Save city');
+  await pressControl('Save city');
   await waitFor(() => expect(screen.queryByText('Save city')).not.toBeOnTheScreen());
   expect(screen.queryByText('Send the email')).not.toBeOnTheScreen();
 });

@@ -9,7 +9,6 @@ import { LIMITS } from '@/domain/limits';
 import { deviceFiles } from '@/lib/device/files';
 import { devicePhotos } from '@/lib/device/photos';
 
-jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -37,7 +36,8 @@ function getSharedFile() {
 function takePhoto(...encodedImages) {
   const saveAsync = async () => ({ base64: encodedImages.shift() });
   ImageManipulator.manipulate.mockReturnValue({
-    resize: () => ({ renderAsync: async () => ({ saveAsync }) }),
+    resize: () => ({ renderAsync: async () => ({ saveAsync, release: jest.fn() }) }),
+    release: jest.fn(),
   });
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'file:///camera.jpg', width: 4032 }] });

@@ -7,6 +7,7 @@ import { useIsOnline } from '@/hooks/useConnectivity';
 import { useOperationMutation } from '@/hooks/useOperation';
 import { subscribeToConnectivity } from '@/lib/connectivity';
 import { UnreachableError } from '@/lib/errors';
+import { pressControl } from '@/test/support/interactions';
 import { buildUser, renderApp } from '@/test/support/renderApp';
 
 function PayButton() {
@@ -70,8 +71,8 @@ test('a revoked sign-in returns to Sign in', async () => {
     },
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete my account' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete for good' }));
+  await pressControl('Delete my account');
+  await pressControl('Delete for good');
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   expect(backend.auth.signOut).toHaveBeenCalled();

@@ -7,6 +7,7 @@ import { useLiveDocument } from '@/hooks/useLiveQuery';
 import { useSession } from '@/hooks/useSession';
 import phoneCache from '@/test/fixtures/phoneCache.json';
 import { buildUser, renderApp } from '@/test/support/renderApp';
+import { drainConsoleMessages } from '@/test/support/setupScreenTests';
 
 const CACHE_KEY = 'user:user-1:cache';
 const documents = { cars: [{ id: 'car-1', plate: 'ABC123' }] };
@@ -54,9 +55,6 @@ test.each([
   ['truncated JSON', '{"buster":"1:customer","timestamp":1,"clientState":{"queries":[{'],
   ['JSON of another shape', '{"buster":"1:customer","timestamp":1,"clientState":{"queries":[null]}}'],
 ])('a cache holding %s is rebuilt', async (_description, json) => {
-  const consoleSpies = (['error', 'warn'] as const).map((method) =>
-    jest.spyOn(console, method).mockImplementation(),
-  );
   await AsyncStorage.multiSet([
     [CACHE_KEY, json],
     ['session', json],
@@ -66,17 +64,26 @@ test.each([
 
   expect(await screen.findByText('customer: ABC123')).toBeOnTheScreen();
   await waitForSavedText('ABC123');
-  consoleSpies.forEach((spy) => spy.mockRestore());
+  expect(drainConsoleMessages()).toContainEqual(expect.stringContaining('cache will be discarded'));
 });
 
 test('data saved under a clock that was a day ahead is still refreshed', async () => {
-  const dateNow = jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + DAY_MS);
   await saveCache();
-  dateNow.mockRestore();
+  jest.setSystemTime(Date.now() - DAY_MS);
 
   await renderApp({ documents: { cars: [{ id: 'car-1', plate: 'XYZ789' }] }, element: <Plate /> });
 
   expect(await screen.findByText('customer: XYZ789')).toBeOnTheScreen();
+});
+
+test('saving continues after the clock moves back a day', async () => {
+  const { backend } = await renderApp({ documents, element: <Plate /> });
+  await waitForSavedText('ABC123');
+
+  jest.setSystemTime(Date.now() - DAY_MS);
+  backend.setDocument('cars', { id: 'car-1', plate: 'XYZ789' });
+
+  expect(await waitForSavedText('XYZ789')).not.toContain('ABC123');
 });
 
 test('a cache of another format version is discarded', async () => {

@@ -1,10 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { Refusal } from '@/domain/refusal';
 import { buildCar } from '@/test/support/documentBuilders';
+import { enterText, pressControl } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
-
-import { enterText, pressControl } from './interactions';
 
 const catalogue = { makes: [{ name: 'Mazda', models: ['CX-5'] }], years: [2021] };
 
@@ -57,4 +56,29 @@ test('going back with unsaved text asks first, and keeps the text', async () => 
   await pressControl('Keep editing');
 
   expect(screen.getByLabelText('Colour')).toHaveDisplayValue('Teal');
+});
+
+/** Presses Back while the save is pending, then settles the save with `getOutcome`. */
+async function goBackDuringSave(getOutcome) {
+  const saveCar = await renderEditCar();
+  let finishSave;
+  saveCar.mockReturnValue(new Promise((resolve) => (finishSave = resolve)).then(getOutcome));
+  await enterText('Colour', 'Teal');
+  await pressControl('Save car');
+  await pressControl('Back');
+  await act(async () => finishSave());
+}
+
+test('going back during a save that fails keeps the text', async () => {
+  await goBackDuringSave(() => Promise.reject(new Refusal('providerUnavailable', 'Try later.')));
+
+  await pressControl('Keep editing');
+
+  expect(screen.getByLabelText('Colour')).toHaveDisplayValue('Teal');
+});
+
+test('going back during a save that succeeds closes the form without a question', async () => {
+  await goBackDuringSave(() => undefined);
+
+  expect(await screen.findByText('Your cars')).toBeVisible();
 });

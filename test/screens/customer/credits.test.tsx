@@ -1,13 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { Refusal } from '@/domain/refusal';
+import { pressControl } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
-import { pressControl } from './interactions';
-
 const bundles = [{ id: 'fills10', fills: 10, priceCents: 5490 }];
-
-afterEach(() => jest.useRealTimers());
 
 async function renderCredits({
   redeemReceipt = jest.fn(() => ({ status: 'granted' })),
@@ -60,11 +57,9 @@ test('a pending purchase stays unfinished', async () => {
 
 test('a slow store lets the buy button be pressed again', async () => {
   await renderCredits({ purchase: () => new Promise(() => {}) });
-  // React's `act` waits on these, and would never return if they were faked.
-  jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
 
   await pressControl(/Buy bundle/);
-  await act(async () => jest.runOnlyPendingTimers());
+  await act(async () => jest.advanceTimersByTime(12_000));
 
   expect(await screen.findByText(/The store is taking a while/)).toBeVisible();
   expect(screen.getByRole('button', { name: /Buy bundle/ })).toBeEnabled();

@@ -1,9 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildCar, buildDeliveredOrder, buildOrder } from '@/test/support/documentBuilders';
+import { pressControl } from '@/test/support/interactions';
 import { buildUser, renderApp } from '@/test/support/renderApp';
-
-import { pressControl } from './interactions';
 
 test('the hero follows the arrival estimate', async () => {
   const { backend } = await renderApp({ documents: { orders: [buildOrder()] } });

@@ -52,3 +52,11 @@ test('a link to an unknown order says that it was not found', async () => {
 
   expect(await screen.findByText('Order not found')).toBeVisible();
 });
+
+test('a link to another account’s order says that it was not found', async () => {
+  const order = buildOrder({ userId: 'user-2' });
+
+  await renderApp({ path: `orders/${order.id}`, documents: { orders: [order] }, deniedIds: [order.id] });
+
+  expect(await screen.findByText('Order not found')).toBeVisible();
+});

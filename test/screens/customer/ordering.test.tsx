@@ -1,12 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
+import { EMPTY_DRAFT } from '@/domain/orders/draft';
 import { Refusal } from '@/domain/refusal';
+import { DAY_MS, MINUTE_MS } from '@/domain/time';
+import { updateOrderDraft } from '@/store/orderDraft';
 import { buildCar, buildCarPark, buildQuoteOffer, buildWindow, CARD } from '@/test/support/documentBuilders';
+import { enterText, pressControl } from '@/test/support/interactions';
 import { buildUser, renderApp } from '@/test/support/renderApp';
-
-import { enterText, pressControl } from './interactions';
-
-jest.mock('expo-crypto', () => require('node:crypto'));
 
 const carParks = [
   buildCarPark(),
@@ -67,10 +69,71 @@ test('a retry after an unknown outcome sends the same order id', async () => {
   expect(secondInput.orderId).toBe(firstInput.orderId);
 });
 
-test('a changed fee shows the new total and waits for another confirmation', async () => {
-  const getQuote = jest
+test('a hold that was declined in the background does not decline the next attempt', async () => {
+  const placeOrder = jest
+    .fn()
+    .mockRejectedValueOnce(new Refusal('paymentPending', 'Waiting for your bank.'))
+    .mockRejectedValueOnce(new Refusal('cardDeclined', 'Declined.'));
+  await renderOrderForm({ operations: { placeOrder } });
+  await pressControl(/Place order/);
+  await screen.findByText('Waiting for your bank.');
+
+  await pressControl(/Place order/);
+
+  expect(await screen.findByText('Order placed')).toBeOnTheScreen();
+  const [pendingId, , placedId] = placeOrder.mock.calls.map(([input]) => input.orderId);
+  expect(placedId).not.toBe(pendingId);
+});
+
+test('a new order that is declined is not sent again', async () => {
+  const placeOrder = jest.fn().mockRejectedValue(new Refusal('cardDeclined', 'Declined.'));
+  await renderOrderForm({ operations: { placeOrder } });
+
+  await pressControl(/Place order/);
+
+  expect(await screen.findByText('Declined.')).toBeVisible();
+  expect(placeOrder).toHaveBeenCalledTimes(1);
+});
+
+/** The first quote holds $145.60, and each later one $152.59. */
+function createChangingQuote() {
+  return jest
     .fn(() => buildQuoteOffer())
     .mockReturnValueOnce(buildQuoteOffer({ serviceFeeCents: 0, feeFromCredit: true }));
+}
+
+test.each([
+  ['ahead', 365 * DAY_MS],
+  ['behind', -365 * DAY_MS],
+])('with the clock a year %s, a quote is replaced after 30 minutes', async (_direction, offsetMs) => {
+  jest.setSystemTime(Date.now() + offsetMs);
+  const getQuote = createChangingQuote();
+  await renderOrderForm({ operations: { getQuote } });
+  await screen.findByText('Place order · $145.60 hold');
+
+  await act(async () => jest.advanceTimersByTime(29 * MINUTE_MS));
+  expect(getQuote).toHaveBeenCalledTimes(1);
+  await act(async () => jest.advanceTimersByTime(MINUTE_MS));
+
+  expect(await screen.findByText('Place order · $152.59 hold')).toBeVisible();
+});
+
+test('returning to the app replaces the quote, even if the clock has moved back', async () => {
+  const addAppStateListener = jest.mocked(AppState.addEventListener).mockClear();
+  await renderOrderForm({ operations: { getQuote: createChangingQuote() } });
+  await screen.findByText('Place order · $145.60 hold');
+  const setAppState = (state) =>
+    act(async () => addAppStateListener.mock.calls.forEach(([, listener]) => listener(state)));
+
+  await setAppState('background');
+  jest.setSystemTime(Date.now() - DAY_MS);
+  await setAppState('active');
+
+  expect(await screen.findByText('Place order · $152.59 hold')).toBeVisible();
+});
+
+test('a changed fee shows the new total and waits for another confirmation', async () => {
+  const getQuote = createChangingQuote();
   const placeOrder = jest.fn().mockRejectedValue(new Refusal('feeChanged', 'Your service fee has changed.'));
   await renderOrderForm({ operations: { getQuote, placeOrder } });
 
@@ -130,6 +193,29 @@ test('one account’s draft does not reach the next account on the phone', async
     documents: { cars: [buildCar({ userId: 'user-2' })] },
   });
   await pressControl('Order fuel');
+
+  expect(await screen.findByRole('radio', { name: 'Fill the tank' })).toBeChecked();
+});
+
+const SAVED_DRAFT = { ...EMPTY_DRAFT, carId: 'car-1', amountType: 'litres' };
+
+test('a saved draft of format version 1 is restored', async () => {
+  await AsyncStorage.setItem('user:user-1:orderDraft', JSON.stringify({ version: 1, state: SAVED_DRAFT }));
+
+  await renderOrderForm();
+
+  expect(await screen.findByRole('radio', { name: 'Set litres' })).toBeChecked();
+});
+
+test.each([
+  ['truncated JSON', '{"version":1,"state":{'],
+  ['a spot with no car park', JSON.stringify({ version: 1, state: { ...SAVED_DRAFT, spot: {} } })],
+  ['another format version', JSON.stringify({ version: 2, state: SAVED_DRAFT })],
+])('a saved draft with %s is replaced by an empty one', async (_description, json) => {
+  updateOrderDraft(SAVED_DRAFT);
+  await AsyncStorage.setItem('user:user-1:orderDraft', json);
+
+  await renderOrderForm();
 
   expect(await screen.findByRole('radio', { name: 'Fill the tank' })).toBeChecked();
 });

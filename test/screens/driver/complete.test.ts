@@ -2,12 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
+import { pressControl } from '@/test/support/interactions';
+
 import {
   buildCurrentJob,
   confirmCompletion,
   fillCompletionForm,
   listCallInputs,
-  pressButton,
   renderDriverApp,
 } from './driverApp';
 
@@ -31,7 +32,7 @@ test('with the camera denied, the job completes without a photo', async () => {
   const { backend } = await renderCompleteScreen();
   await fillCompletionForm();
 
-  await pressButton('Take fuel cap photo');
+  await pressControl('Take fuel cap photo');
   expect(await screen.findByText('The camera is turned off')).toBeOnTheScreen();
   await confirmCompletion();
 
@@ -43,12 +44,12 @@ test('typed litres survive the app being killed while the camera is open', async
   jest.mocked(launchCameraAsync).mockReturnValue(new Promise(() => {}));
   const { unmount } = await renderCompleteScreen();
   await fillCompletionForm({ litres: '38,5' });
-  await pressButton('Take fuel cap photo');
+  await pressControl('Take fuel cap photo');
   await waitFor(() => expect(launchCameraAsync).toHaveBeenCalled());
   unmount();
 
   const { backend } = await renderDriverApp({ jobs: [job] });
-  await pressButton('Finish it');
+  await pressControl('Finish it');
   await confirmCompletion();
 
   await expectCompletionSent(backend, { deliveredLitres: 38.5, meterReading: 1200 });
@@ -82,7 +83,7 @@ test('a failed save is shown, and a second attempt sends one completion', async 
   await confirmCompletion();
   expect(await screen.findByText(/That wasn’t saved/)).toBeOnTheScreen();
   multiSet.mockImplementation(writePairs);
-  await pressButton('Confirm 38.5 L');
+  await pressControl('Confirm 38.5 L');
 
   await expectCompletionSent(backend, { deliveredLitres: 38.5 });
 });
@@ -95,6 +96,6 @@ test.each([
 ])('Review of %j says %s', async (values, expectedMessage) => {
   await renderCompleteScreen();
   await fillCompletionForm(values);
-  await pressButton('Review');
+  await pressControl('Review');
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });

@@ -1,11 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import noop from 'lodash/noop';
 
 import { MINUTE_MS } from '@/domain/time';
+import { enterText, pressControl } from '@/test/support/interactions';
 import { buildJob, buildWindow } from '@/test/support/jobBuilders';
 import { buildUser, renderApp } from '@/test/support/renderApp';
-
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
 export const DRIVER = buildUser({ id: 'driver-1', role: 'driver', serviceAreaIds: ['sydney'] });
 
@@ -37,18 +35,13 @@ export function listCallInputs(backend, operation: string) {
   return backend.call.mock.calls.filter(([name]) => name === operation).map(([, input]) => input);
 }
 
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
-}
-
 export async function fillCompletionForm({ litres = '38.5', meterReading = '1200' } = {}) {
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Plate and fuel match' }));
-  fireEvent.changeText(await screen.findByLabelText('Litres pumped'), litres);
-  fireEvent.changeText(await screen.findByLabelText('Meter reading'), meterReading);
+  await pressControl('Plate and fuel match', 'checkbox');
+  await enterText('Litres pumped', litres);
+  await enterText('Meter reading', meterReading);
 }
 
 export async function confirmCompletion() {
-  await pressButton('Review');
-  await pressButton(/^Confirm \d/);
+  await pressControl('Review');
+  await pressControl(/^Confirm \d/);
 }

@@ -5,9 +5,10 @@ import { AccessibilityInfo } from 'react-native';
 
 import { Refusal } from '@/domain/refusal';
 import { DAY_MS } from '@/domain/time';
+import { enterText, pressControl } from '@/test/support/interactions';
 import { buildWindow } from '@/test/support/jobBuilders';
 
-import { buildCurrentJob, DRIVER, listCallInputs, pressButton, renderDriverApp } from './driverApp';
+import { buildCurrentJob, DRIVER, listCallInputs, renderDriverApp } from './driverApp';
 
 const job = buildCurrentJob();
 
@@ -58,7 +59,7 @@ test('History shows a day’s totals only once the whole day has loaded', async 
   await renderDriverApp({ jobs, path: 'history' });
   expect(await screen.findByText(/^Pumped in/)).toHaveTextContent('Pumped in 2 fills');
 
-  await pressButton('Show earlier days');
+  await pressControl('Show earlier days');
 
   expect(await screen.findByText('790 L')).toBeOnTheScreen();
 });
@@ -67,7 +68,7 @@ test('a sent action leaves storage once the listener reflects it', async () => {
   const listOutboxKeys = async () =>
     (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('outbox:'));
   const { backend } = await renderJobScreen();
-  await pressButton('Start');
+  await pressControl('Start');
   await screen.findByText('On the way');
   expect(await listOutboxKeys()).toHaveLength(1);
 
@@ -79,11 +80,11 @@ test('a sent action leaves storage once the listener reflects it', async () => {
 test('starting before the window asks first', async () => {
   const { backend } = await renderJobScreen({ jobs: [buildCurrentJob(buildWindow(Date.now() + DAY_MS))] });
 
-  await pressButton('Start');
+  await pressControl('Start');
   await screen.findByText('Start before the window?');
   expect(listCallInputs(backend, 'startJob')).toEqual([]);
 
-  await pressButton('Start early');
+  await pressControl('Start early');
   expect(await screen.findByText('On the way')).toBeOnTheScreen();
 });
 
@@ -100,12 +101,12 @@ test('a double tap on Start records one action', async () => {
 
 test('cancelling needs a reason, which is sent', async () => {
   const { backend } = await renderJobScreen();
-  await pressButton('Cancel this job');
-  await pressButton('Cancel the order');
+  await pressControl('Cancel this job');
+  await pressControl('Cancel the order');
   await screen.findByText('Give a reason.');
 
-  fireEvent.changeText(screen.getByLabelText('Reason'), ' Flat tyre ');
-  await pressButton('Cancel the order');
+  await enterText('Reason', ' Flat tyre ');
+  await pressControl('Cancel the order');
 
   await waitFor(() => expect(listCallInputs(backend, 'cancelJob')).toMatchObject([{ reason: 'Flat tyre' }]));
 });
@@ -113,12 +114,12 @@ test('cancelling needs a reason, which is sent', async () => {
 test('a refused action is still shown with its reason after a restart', async () => {
   const startJob = () => Promise.reject(new Refusal('invalidState', 'This order was cancelled.'));
   const { unmount } = await renderJobScreen({ operations: { startJob } });
-  await pressButton('Start');
+  await pressControl('Start');
   await screen.findByText('1 job needs a look');
   unmount();
 
   await renderDriverApp();
-  await pressButton('See why');
+  await pressControl('See why');
 
   expect(await screen.findByText('This order was cancelled.')).toBeOnTheScreen();
 });
@@ -128,7 +129,7 @@ test('an unreadable outbox entry is shown with its text', async () => {
   await AsyncStorage.setItem(`outbox:${DRIVER.id}:damaged`, damagedText);
   await renderDriverApp();
 
-  await pressButton('See why');
+  await pressControl('See why');
 
   expect(await screen.findByText(damagedText)).toBeOnTheScreen();
 });
@@ -137,16 +138,16 @@ describe('with an unsent action', () => {
   async function renderWithUnsentAction() {
     const startJob = jest.fn().mockReturnValueOnce(new Promise(() => {}));
     const { backend } = await renderJobScreen({ operations: { startJob } });
-    await pressButton('Start');
+    await pressControl('Start');
     await screen.findByText('1 action waiting to send');
     return { backend, startJob };
   }
 
   test('signing out warns', async () => {
     await renderWithUnsentAction();
-    await pressButton('Back');
-    fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
-    await pressButton('Sign out');
+    await pressControl('Back');
+    await pressControl('Profile', 'tab');
+    await pressControl('Sign out');
     expect(await screen.findByText(/You have 1 action still to send/)).toBeOnTheScreen();
   });
 
@@ -160,4 +161,10 @@ describe('with an unsent action', () => {
     await act(async () => backend.setUser(DRIVER));
     await waitFor(() => expect(startJob).toHaveBeenCalledTimes(2));
   });
+});
+
+test('a link to another driver’s job says that it is not this driver’s', async () => {
+  await renderDriverApp({ path: 'jobs/job-2', deniedIds: ['job-2'] });
+
+  expect(await screen.findByText('This isn’t one of your jobs')).toBeOnTheScreen();
 });

@@ -1,15 +1,18 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 
 import { HOUR_MS } from '@/domain/time';
+import { enterText, pressControl } from '@/test/support/interactions';
 import { WINDOW_START } from '@/test/support/jobBuilders';
 
-import { buildCurrentJob, DRIVER, listCallInputs, pressButton, renderDriverApp } from './driverApp';
+import { buildCurrentJob, DRIVER, listCallInputs, renderDriverApp } from './driverApp';
 
 jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
-  getLastKnownPositionAsync: async () => ({ coords: { latitude: -33.87, longitude: 151.21 } }),
+  getLastKnownPositionAsync: jest.fn(async () => ({ coords: { latitude: -33.87, longitude: 151.21 } })),
+  getCurrentPositionAsync: jest.fn(),
+  Accuracy: {},
 }));
 
 const LITRES = { premium95: 100, premium98: 300, premiumDiesel: 0 };
@@ -46,10 +49,10 @@ test('with location denied, a shift still starts', async () => {
   const getShiftSuggestions = () => [{ serviceAreaId: 'sydney', city: 'Sydney', litres: LITRES, endOptions }];
   await renderDriverApp({ path: 'shift', operations: { getShiftSuggestions, startShift } });
 
-  await pressButton('Share location');
+  await pressControl('Share location');
   await screen.findByText('Location is off');
-  fireEvent.press(screen.getByRole('radio', { name: '4 pm' }));
-  await pressButton('Start shift');
+  await pressControl('4 pm', 'radio');
+  await pressControl('Start shift');
 
   await waitFor(() =>
     expect(startShift).toHaveBeenCalledWith({ serviceAreaId: 'sydney', endsAt: SHIFT_END, litres: LITRES }),
@@ -83,9 +86,9 @@ test('a reload sends the edited litres', async () => {
   const reloadTruck = jest.fn();
   await renderDriverApp({ path: 'shift', driverStatuses: [ON_SHIFT_STATUS], operations: { reloadTruck } });
 
-  await pressButton('I’ve reloaded');
-  fireEvent.changeText(await screen.findByLabelText('Premium Diesel'), '250,5');
-  await pressButton('Save litres');
+  await pressControl('I’ve reloaded');
+  await enterText('Premium Diesel', '250,5');
+  await pressControl('Save litres');
 
   await waitFor(() =>
     expect(reloadTruck).toHaveBeenCalledWith({ litres: { ...LITRES, premiumDiesel: 250.5 } }),
@@ -101,9 +104,23 @@ test('ending a shift first warns about open jobs', async () => {
     operations: { endShift },
   });
 
-  await pressButton('End shift');
+  await pressControl('End shift');
   await screen.findByText(/You still have 1 job/);
-  await pressButton('End my shift');
+  await pressControl('End my shift');
 
   await waitFor(() => expect(endShift).toHaveBeenCalledTimes(1));
+});
+
+test('a heartbeat that needs a new position opens no system dialog', async () => {
+  setLocationPermission(true);
+  jest.mocked(Location.getLastKnownPositionAsync).mockResolvedValueOnce(null);
+
+  await renderDriverApp({ driverStatuses: [ON_SHIFT_STATUS] });
+
+  await waitFor(() =>
+    expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ mayShowUserSettingsDialog: false }),
+    ),
+  );
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });

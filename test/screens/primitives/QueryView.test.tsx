@@ -1,6 +1,7 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 
 import { OfflineContext, QueryView, Text } from '@/components/ui/primitives';
+import { pressControl } from '@/test/support/interactions';
 
 const error = new Error('Listener failed');
 
@@ -44,7 +45,7 @@ test.each([
 test('Try again refetches', async () => {
   const query = renderQuery({ error });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressControl('Try again');
 
   expect(query.refetch).toHaveBeenCalledTimes(1);
 });

@@ -1,7 +1,9 @@
 import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 
 import { BarChart } from '@/components/ui/charts/BarChart';
-import { Button, ChipGroup, Select, Sheet, Stepper, TextField } from '@/components/ui/primitives';
+import { Button, ChipGroup, Select, Sheet, Stepper, SwitchRow, TextField } from '@/components/ui/primitives';
+import { pressControl } from '@/test/support/interactions';
 
 const options = [
   { value: 'red', label: 'Red' },
@@ -34,7 +36,7 @@ test('a stepper does not step past its maximum', async () => {
   const onChange = jest.fn();
   await renderAsync(<Stepper label="litres" value={43} min={10} max={45} step={5} onChange={onChange} />);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Increase litres' }));
+  await pressControl('Increase litres');
 
   expect(onChange).toHaveBeenCalledWith(45);
 });
@@ -43,7 +45,7 @@ test('a password is masked until it is revealed', async () => {
   await renderAsync(<TextField label="Password" secureTextEntry />);
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Show characters' }));
+  await pressControl('Show characters');
 
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
 });
@@ -122,3 +124,36 @@ describe('a bar chart', () => {
     expect(plot).toHaveAccessibilityValue({ text: 'July: $0.00' });
   });
 });
+
+test('a switch passes its label to the native control', async () => {
+  await renderAsync(<SwitchRow title="Open for orders" value onChange={jest.fn()} />);
+
+  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Open for orders');
+});
+
+test('opening a sheet dismisses the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await renderAsync(<Sheet isOpen title="Discard?" onClose={jest.fn()} />);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+if (Platform.OS === 'ios') {
+  test('with VoiceOver, a select offers its options as radio buttons', async () => {
+    const onChange = jest.fn();
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+    await renderAsync(<Select label="Colour" options={options} value="red" onChange={onChange} />);
+
+    await pressControl('Colour, Red');
+    await pressControl('Blue', 'radio');
+
+    expect(onChange).toHaveBeenCalledWith('blue');
+  });
+
+  test('VoiceOver announces a field’s error', async () => {
+    await renderAsync(<TextField label="Plate" error="Enter a plate." />);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a plate.');
+  });
+}
