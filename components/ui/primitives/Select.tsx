@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StatusBar, StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { fontFamilies } from '@/constants/fonts';
@@ -120,6 +120,8 @@ export function Select<Value extends string | number>({
 const useStyles = createStyles((theme) => ({
   trigger: { paddingHorizontal: spacing.md },
   menu: {
+    // Dropdown adds the status bar's height, which edge-to-edge Android already includes in its coordinates.
+    top: -(StatusBar.currentHeight ?? 0),
     overflow: 'hidden',
     borderRadius: radii.button,
     borderWidth: 1,
