@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button, QueryView, Screen } from '@/components/ui/primitives';
-import { ProfileContext, useProfileState } from '@/hooks/useProfile';
+import { ProfileContext } from '@/hooks/useProfile';
+import { useProfileState } from '@/hooks/useProfileState';
 import { useServices } from '@/hooks/useServices';
 
 /** Mounts `children` once the user's document is available, from the saved cache or from the server. */
