@@ -54,8 +54,6 @@ export function NotificationsScreen(): ReactElement {
         title: 'No notifications yet',
         message: 'Updates about your orders will show up here.',
       }}
-      isLoadingMore={notifications.isLoadingMore}
-      onEndReached={notifications.loadMore}
     />
   );
 }

@@ -54,8 +54,6 @@ export function AttentionScreen(): ReactElement {
             title: 'All clear',
             message: 'Anything that needs a decision shows up here as it happens.',
           }}
-          isLoadingMore={items.isLoadingMore}
-          onEndReached={items.loadMore}
         />
       }
       secondary={<DetailPane target={selectedTarget} hidesAttention />}

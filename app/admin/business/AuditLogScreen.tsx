@@ -52,8 +52,6 @@ export function AuditLogScreen(): ReactElement {
             title: 'No staff actions yet',
             message: 'Each change that staff make is recorded here with its reason.',
           }}
-          isLoadingMore={entries.isLoadingMore}
-          onEndReached={entries.loadMore}
         />
       }
       secondary={<DetailPane target={selectedTarget} />}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ReasonField } from '@/components/ui/admin/ReasonField';
 import { FormScreen, FormTextField } from '@/components/ui/forms';
-import { QueryView, Screen, Section, showToast } from '@/components/ui/primitives';
+import { QueryScreen, Section, showToast } from '@/components/ui/primitives';
 import { OPERATIONS } from '@/domain/api';
 import { DEFAULT_BUSINESS_SETTINGS, type BusinessSettings } from '@/domain/model/admin';
 import { BUSINESS_SETTINGS_ID } from '@/domain/model/collections';
@@ -72,9 +72,5 @@ function BusinessSettingsForm({ settings }: { settings: BusinessSettings | null 
 export function BusinessSettingsScreen(): ReactElement {
   const settingsQuery = useLiveDocument('settings', BUSINESS_SETTINGS_ID);
   if (settingsQuery.data !== undefined) return <BusinessSettingsForm settings={settingsQuery.data} />;
-  return (
-    <Screen title={TITLE}>
-      <QueryView query={settingsQuery} />
-    </Screen>
-  );
+  return <QueryScreen title={TITLE} query={settingsQuery} />;
 }

@@ -36,8 +36,6 @@ export function CompaniesScreen(): ReactElement {
             title: 'No workplaces yet',
             message: 'Customers register their company’s car park from Profile.',
           }}
-          isLoadingMore={companies.isLoadingMore}
-          onEndReached={companies.loadMore}
         />
       }
       secondary={<DetailPane target={selectedTarget} />}

@@ -94,8 +94,6 @@ export function OrdersPane({
                 message: 'Orders show up here as soon as they’re placed.',
               }
         }
-        isLoadingMore={orders.isLoadingMore}
-        onEndReached={orders.loadMore}
         footer={
           selectedOrders.length > 0 && (
             <SelectionActions

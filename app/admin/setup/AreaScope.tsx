@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { ChipGroup, QueryView, Screen } from '@/components/ui/primitives';
+import { ChipGroup, QueryScreen } from '@/components/ui/primitives';
 import type { ServiceArea } from '@/domain/model/serviceArea';
 import { useServiceAreas } from '@/hooks/useServiceAreas';
 
@@ -26,17 +26,16 @@ export function AreaScope({ title, serviceAreaId, children }: AreaScopeProps): R
   const area = areas.find(({ id }) => id === serviceAreaId) ?? areas.find(({ active }) => active) ?? areas[0];
   if (area) return children({ area, areas });
   return (
-    <Screen title={title}>
-      <QueryView
-        query={areasQuery}
-        empty={{
-          icon: 'map-outline',
-          title: 'Add a city first',
-          message: 'Car parks and prices belong to a city.',
-          action: { label: 'Add a city', onPress: () => navigation.navigate('ServiceArea') },
-        }}
-      />
-    </Screen>
+    <QueryScreen
+      title={title}
+      query={areasQuery}
+      empty={{
+        icon: 'map-outline',
+        title: 'Add a city first',
+        message: 'Car parks and prices belong to a city.',
+        action: { label: 'Add a city', onPress: () => navigation.navigate('ServiceArea') },
+      }}
+    />
   );
 }
 

@@ -4,7 +4,14 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Columns } from '@/components/ui/admin/Columns';
 import { ReasonField } from '@/components/ui/admin/ReasonField';
 import { FormScreen, FormSwitchRow } from '@/components/ui/forms';
-import { ListGroup, QueryView, Screen, Section, showToast, SkeletonList } from '@/components/ui/primitives';
+import {
+  ListGroup,
+  QueryScreen,
+  QueryView,
+  Section,
+  showToast,
+  SkeletonList,
+} from '@/components/ui/primitives';
 import { CarParkAccessFields, CarParkIdentityFields } from '@/components/ui/setup/CarParkFields';
 import { CoverageLedger } from '@/components/ui/setup/CoverageLedger';
 import { OPERATIONS } from '@/domain/api';
@@ -105,12 +112,11 @@ export function CarParkScreen({ route }: AdminScreenProps<'CarPark'>): ReactElem
   const carPark = carParkQuery.data ?? null;
   if (carParkId !== null && !carPark) {
     return (
-      <Screen title={TITLE}>
-        <QueryView
-          query={carParkQuery}
-          empty={{ icon: 'location-outline', title: 'We couldn’t find that car park' }}
-        />
-      </Screen>
+      <QueryScreen
+        title={TITLE}
+        query={carParkQuery}
+        empty={{ icon: 'location-outline', title: 'We couldn’t find that car park' }}
+      />
     );
   }
   return (

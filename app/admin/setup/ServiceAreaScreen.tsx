@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Columns } from '@/components/ui/admin/Columns';
 import { ReasonField } from '@/components/ui/admin/ReasonField';
 import { FormScreen, FormSwitchRow, FormTextField } from '@/components/ui/forms';
-import { ListGroup, ListRow, QueryView, Screen, Section, showToast } from '@/components/ui/primitives';
+import { ListGroup, ListRow, QueryScreen, Section, showToast } from '@/components/ui/primitives';
 import { DispatchFields } from '@/components/ui/setup/DispatchFields';
 import { OpeningHoursFields } from '@/components/ui/setup/OpeningHoursFields';
 import { OPERATIONS } from '@/domain/api';
@@ -101,8 +101,10 @@ export function ServiceAreaScreen({ route }: AdminScreenProps<'ServiceArea'>): R
   if (serviceAreaId === null || areaQuery.data)
     return <ServiceAreaForm key={serviceAreaId} area={areaQuery.data ?? null} />;
   return (
-    <Screen title="City">
-      <QueryView query={areaQuery} empty={{ icon: 'map-outline', title: 'We couldn’t find that city' }} />
-    </Screen>
+    <QueryScreen
+      title="City"
+      query={areaQuery}
+      empty={{ icon: 'map-outline', title: 'We couldn’t find that city' }}
+    />
   );
 }

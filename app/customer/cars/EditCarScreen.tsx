@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmSheet, IconButton, QueryView, Screen, showToast } from '@/components/ui/primitives';
+import { ConfirmSheet, IconButton, QueryScreen, showToast } from '@/components/ui/primitives';
 import { useCars } from '@/hooks/useCars';
 import { useOperationMutation } from '@/hooks/useOperation';
 import { getErrorMessage } from '@/lib/errors';
@@ -39,12 +39,11 @@ export function EditCarScreen({ route, navigation }: CustomerScreenProps<'EditCa
 
   if (!car) {
     return (
-      <Screen title={TITLE}>
-        <QueryView
-          query={{ data: cars && null, error, refetch }}
-          empty={{ icon: 'car-sport-outline', title: 'Car not found', message: 'It may have been deleted.' }}
-        />
-      </Screen>
+      <QueryScreen
+        title={TITLE}
+        query={{ data: cars && null, error, refetch }}
+        empty={{ icon: 'car-sport-outline', title: 'Car not found', message: 'It may have been deleted.' }}
+      />
     );
   }
   return (

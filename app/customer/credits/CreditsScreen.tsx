@@ -46,8 +46,6 @@ export function CreditsScreen(): ReactElement {
         title: 'No credits yet',
         message: 'Credits you buy and use will be listed here.',
       }}
-      isLoadingMore={history.isLoadingMore}
-      onEndReached={history.loadMore}
     />
   );
 }

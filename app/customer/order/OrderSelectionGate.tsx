@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { QueryView, Screen } from '@/components/ui/primitives';
+import { QueryScreen } from '@/components/ui/primitives';
 import type { ResolvedDraft } from '@/domain/orders/draft';
 import { useOrderSelection } from '@/hooks/useOrderSelection';
 
@@ -17,16 +17,15 @@ export function OrderSelectionGate({ children }: OrderSelectionGateProps): React
   if (selection.data) return children(selection.data);
 
   return (
-    <Screen title="Order fuel">
-      <QueryView
-        query={selection}
-        empty={{
-          icon: 'car-sport-outline',
-          title: 'No car to fill',
-          message: 'Each car can have one order at a time.',
-          action: { label: 'Add car', onPress: () => navigation.navigate('AddCar') },
-        }}
-      />
-    </Screen>
+    <QueryScreen
+      title="Order fuel"
+      query={selection}
+      empty={{
+        icon: 'car-sport-outline',
+        title: 'No car to fill',
+        message: 'Each car can have one order at a time.',
+        action: { label: 'Add car', onPress: () => navigation.navigate('AddCar') },
+      }}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { QueryView, Screen } from '@/components/ui/primitives';
+import { QueryScreen } from '@/components/ui/primitives';
 import type { Order } from '@/domain/model/order';
 import { useOrder } from '@/hooks/useOrders';
 
@@ -15,15 +15,14 @@ export function OrderGate({ orderId, children }: OrderGateProps): ReactElement {
   if (query.data) return children(query.data);
 
   return (
-    <Screen title="Your order">
-      <QueryView
-        query={query}
-        empty={{
-          icon: 'receipt-outline',
-          title: 'Order not found',
-          message: 'Check that you’re signed in to the account that placed it.',
-        }}
-      />
-    </Screen>
+    <QueryScreen
+      title="Your order"
+      query={query}
+      empty={{
+        icon: 'receipt-outline',
+        title: 'Order not found',
+        message: 'Check that you’re signed in to the account that placed it.',
+      }}
+    />
   );
 }

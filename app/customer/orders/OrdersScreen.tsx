@@ -55,8 +55,6 @@ export function OrdersScreen(): ReactElement {
         />
       )}
       empty={empty}
-      isLoadingMore={orders.isLoadingMore}
-      onEndReached={orders.loadMore}
     />
   );
 }

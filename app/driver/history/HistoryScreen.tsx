@@ -39,10 +39,10 @@ export function HistoryScreen(): ReactElement {
     <ListScreen
       {...header}
       title="History"
-      query={days}
+      // A page can add no complete day, so pages load from the button instead of on scrolling.
+      query={{ ...days, loadMore: undefined }}
       getKey={(day) => day.date}
       renderItem={(day) => <WorkDaySection day={day} now={now} />}
-      isLoadingMore={days.isLoadingMore}
       listFooter={
         days.hasMore && (
           <Button

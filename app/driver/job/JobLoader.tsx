@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { QueryView, Screen } from '@/components/ui/primitives';
+import { QueryScreen } from '@/components/ui/primitives';
 import type { DriverJob } from '@/domain/jobs/driverJob';
 import { useJob } from '@/hooks/driver/useJobs';
 
@@ -13,15 +13,14 @@ export function JobLoader({ jobId, children }: JobLoaderProps): ReactElement {
   const job = useJob(jobId);
   if (job.data) return children(job.data);
   return (
-    <Screen title="Job">
-      <QueryView
-        query={job}
-        empty={{
-          icon: 'car-outline',
-          title: 'This isn’t one of your jobs',
-          message: 'It may have been given to another driver.',
-        }}
-      />
-    </Screen>
+    <QueryScreen
+      title="Job"
+      query={job}
+      empty={{
+        icon: 'car-outline',
+        title: 'This isn’t one of your jobs',
+        message: 'It may have been given to another driver.',
+      }}
+    />
   );
 }

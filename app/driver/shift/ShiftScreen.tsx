@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { QueryView, Screen } from '@/components/ui/primitives';
+import { QueryScreen } from '@/components/ui/primitives';
 import { useShift } from '@/hooks/driver/useShift';
 import { useOperationQuery } from '@/hooks/useOperation';
 
@@ -15,16 +15,15 @@ function StartShift(): ReactElement {
   if (firstSuggestion)
     return <StartShiftForm suggestions={suggestions} initialSuggestion={firstSuggestion} />;
   return (
-    <Screen title="Start your shift">
-      <QueryView
-        query={query}
-        empty={{
-          icon: 'map-outline',
-          title: 'You don’t have a city yet',
-          message: 'Ask an admin to add you to one, then start your shift here.',
-        }}
-      />
-    </Screen>
+    <QueryScreen
+      title="Start your shift"
+      query={query}
+      empty={{
+        icon: 'map-outline',
+        title: 'You don’t have a city yet',
+        message: 'Ask an admin to add you to one, then start your shift here.',
+      }}
+    />
   );
 }
 
@@ -32,9 +31,5 @@ export function ShiftScreen(): ReactElement {
   const shift = useShift();
   if (shift.data) return <ActiveShift shift={shift.data} />;
   if (shift.data === null) return <StartShift />;
-  return (
-    <Screen title="Your shift">
-      <QueryView query={shift} />
-    </Screen>
-  );
+  return <QueryScreen title="Your shift" query={shift} />;
 }

@@ -1,10 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Button, QueryView, Section, SkeletonList, Text, type QueryState } from '@/components/ui/primitives';
+import {
+  Button,
+  QueryView,
+  Section,
+  SkeletonList,
+  Text,
+  type ListQueryState,
+} from '@/components/ui/primitives';
 
 interface RecordSectionProps<Item> {
   title: string;
-  query: QueryState<Item[]> & { hasMore?: boolean; isLoadingMore?: boolean; loadMore?: () => void };
+  query: ListQueryState<Item[]>;
   /** Without it, the section is hidden while it has no records. */
   emptyMessage?: string;
   children: (records: Item[]) => ReactNode;

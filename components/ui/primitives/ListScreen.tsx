@@ -5,13 +5,13 @@ import { spacing } from '@/constants/layout';
 import { createStyles } from '@/constants/theme';
 
 import type { EmptyStateProps } from './EmptyState';
-import { QueryView, type QueryState } from './QueryView';
+import { QueryView, type ListQueryState } from './QueryView';
 import { ScreenFrame, useScreenBodyStyle, type ScreenFrameProps } from './ScreenFrame';
 import { SkeletonList } from './Skeleton';
 import { Divider, Stack } from './Stack';
 
 interface ListScreenProps<Item> extends ScreenFrameProps {
-  query: QueryState<readonly Item[]>;
+  query: ListQueryState<readonly Item[]>;
   renderItem: (item: Item, index: number) => ReactNode;
   getKey: (item: Item) => string;
   /** Scrolls with the list, and stays visible in every state of `query`. */
@@ -21,11 +21,9 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   empty?: EmptyStateProps;
   /** Separates items with lines instead of gaps, for `ListRow` items. */
   hasDividers?: boolean;
-  isLoadingMore?: boolean;
-  onEndReached?: () => void;
 }
 
-/** A screen whose body is a virtualised list. */
+/** A screen whose body is a virtualised list. Reaching its end loads the next page of `query`. */
 export function ListScreen<Item>({
   query,
   renderItem,
@@ -35,8 +33,6 @@ export function ListScreen<Item>({
   skeleton,
   empty,
   hasDividers,
-  isLoadingMore,
-  onEndReached,
   ...frameProps
 }: ListScreenProps<Item>): ReactElement {
   const styles = useStyles();
@@ -59,12 +55,14 @@ export function ListScreen<Item>({
         }
         ListFooterComponent={
           <Stack>
-            {isLoadingMore && <SkeletonList rowCount={1} />}
+            {query.isLoadingMore && <SkeletonList rowCount={1} />}
             {listFooter}
           </Stack>
         }
-        onEndReached={onEndReached}
+        onEndReached={query.loadMore}
         onEndReachedThreshold={0.5}
+        // Android would close a row's open sheet when the keyboard pushes that row out of view.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={bodyStyle}
       />

@@ -13,6 +13,13 @@ export interface QueryState<Data> {
   refetch: () => unknown;
 }
 
+/** The paging fields are absent for a list that loads all at once. */
+export interface ListQueryState<Items> extends QueryState<Items> {
+  hasMore?: boolean;
+  isLoadingMore?: boolean;
+  loadMore?: () => void;
+}
+
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
   skeleton?: ReactNode;
