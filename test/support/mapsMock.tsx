@@ -4,8 +4,6 @@ import { View, type ViewProps } from 'react-native';
 /** Replaces react-native-maps: renders plain views that keep their props, and records camera calls. */
 export default class MapView extends Component<ViewProps> {
   animateToRegion = jest.fn();
-  animateCamera = jest.fn();
-  fitToCoordinates = jest.fn();
 
   render() {
     return <View testID="map" {...this.props} />;
@@ -18,5 +16,4 @@ export function Marker(props: ViewProps) {
 
 export const Polygon = View;
 export const Polyline = View;
-export const Circle = View;
 export const PROVIDER_GOOGLE = 'google';

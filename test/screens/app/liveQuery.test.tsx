@@ -36,6 +36,18 @@ function Toggle({ children }) {
   );
 }
 
+function renderToggle(toggledElement, permanentElement = null) {
+  return renderApp({
+    documents,
+    element: (
+      <>
+        {permanentElement}
+        <Toggle>{toggledElement}</Toggle>
+      </>
+    ),
+  });
+}
+
 async function pressToggle() {
   fireEvent.press(await screen.findByText('toggle'));
 }
@@ -50,17 +62,7 @@ test('a list shows each later snapshot', async () => {
 });
 
 test('two observers of one query share a listener', async () => {
-  const { backend } = await renderApp({
-    documents,
-    element: (
-      <>
-        <PlateList />
-        <Toggle>
-          <PlateList />
-        </Toggle>
-      </>
-    ),
-  });
+  const { backend } = await renderToggle(<PlateList />, <PlateList />);
   await screen.findByText('list: ABC123');
   const watchList = jest.spyOn(backend.database, 'watchList');
 
@@ -71,14 +73,7 @@ test('two observers of one query share a listener', async () => {
 });
 
 test('a listener stops when its last observer unmounts, and restarts for the next', async () => {
-  const { backend } = await renderApp({
-    documents,
-    element: (
-      <Toggle>
-        <PlateList />
-      </Toggle>
-    ),
-  });
+  const { backend } = await renderToggle(<PlateList />);
   await pressToggle();
   await screen.findByText('list: ABC123');
 
@@ -91,14 +86,7 @@ test('a listener stops when its last observer unmounts, and restarts for the nex
 });
 
 test('a listener that fails is restarted', async () => {
-  const { backend } = await renderApp({
-    documents,
-    element: (
-      <Toggle>
-        <PlateList />
-      </Toggle>
-    ),
-  });
+  const { backend } = await renderToggle(<PlateList />);
   const watchList = jest.spyOn(backend.database, 'watchList');
   await pressToggle();
   await screen.findByText('list: ABC123');
@@ -110,13 +98,7 @@ test('a listener that fails is restarted', async () => {
 });
 
 test('a listener that keeps failing surfaces its error', async () => {
-  const { backend } = await renderApp({
-    element: (
-      <Toggle>
-        <PlateList />
-      </Toggle>
-    ),
-  });
+  const { backend } = await renderToggle(<PlateList />);
   jest.spyOn(backend.database, 'watchList').mockImplementation((_query, observer) => {
     void Promise.resolve().then(() => observer.onError(new Error('permission-denied')));
     return () => {};
@@ -128,17 +110,7 @@ test('a listener that keeps failing surfaces its error', async () => {
 });
 
 test('a document that is in a cached list opens offline', async () => {
-  const { backend } = await renderApp({
-    documents,
-    element: (
-      <>
-        <PlateList />
-        <Toggle>
-          <PlateDetail />
-        </Toggle>
-      </>
-    ),
-  });
+  const { backend } = await renderToggle(<PlateDetail />, <PlateList />);
   await screen.findByText('list: ABC123');
   await act(async () => backend.setReachable(false));
 
@@ -148,17 +120,7 @@ test('a document that is in a cached list opens offline', async () => {
 });
 
 test('a closed document follows its list, so it is current when reopened offline', async () => {
-  const { backend } = await renderApp({
-    documents,
-    element: (
-      <>
-        <PlateList />
-        <Toggle>
-          <PlateDetail />
-        </Toggle>
-      </>
-    ),
-  });
+  const { backend } = await renderToggle(<PlateDetail />, <PlateList />);
   await pressToggle();
   await screen.findByText('detail: ABC123');
   await pressToggle();
@@ -171,14 +133,7 @@ test('a closed document follows its list, so it is current when reopened offline
 });
 
 test('a list that was opened offline loads when the server returns', async () => {
-  const { backend } = await renderApp({
-    documents,
-    element: (
-      <Toggle>
-        <PlateList />
-      </Toggle>
-    ),
-  });
+  const { backend } = await renderToggle(<PlateList />);
   await screen.findByText('toggle');
   await act(async () => backend.setReachable(false));
   await pressToggle();
