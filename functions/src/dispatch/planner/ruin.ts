@@ -4,6 +4,9 @@ import type { Solution } from './solution';
 
 const MEAN_REMOVED_COUNT = 12;
 const MAX_STRING_LENGTH = 10;
+/** An occasional longer string lets a whole cluster of stops change routes. */
+const LONG_STRING_PROBABILITY = 0.05;
+const LONG_STRING_FACTOR = 3;
 const SPLIT_PROBABILITY = 0.5;
 const SPLIT_GROWTH_PROBABILITY = 0.9;
 
@@ -21,7 +24,8 @@ export function removeStrings(solution: Solution, neighbours: readonly Stop[], r
     if (ruinedRoutes.length === routeCount) break;
     const { route } = stop;
     if (!route || ruinedRoutes.includes(route)) continue;
-    const length = Math.floor(1 + random() * Math.min(route.stops.length, maxLength));
+    const lengthLimit = random() < LONG_STRING_PROBABILITY ? LONG_STRING_FACTOR * maxLength : maxLength;
+    const length = Math.floor(1 + random() * Math.min(route.stops.length, lengthLimit));
     removed.push(...removeString(solution, route, route.stops.indexOf(stop), length, random));
     ruinedRoutes.push(route);
   }
