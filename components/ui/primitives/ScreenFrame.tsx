@@ -7,6 +7,7 @@ import { sizes, spacing } from '@/constants/layout';
 import { createStyles } from '@/constants/theme';
 
 import { Banner } from './Banner';
+import { PinnedArea } from './largeText';
 import { OfflineContext } from './OfflineContext';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -66,16 +67,20 @@ export function ScreenFrame({
       keyboardVerticalOffset={-bottomInset}
       style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <View style={[columnStyle, styles.header]}>
-        {header ?? <ScreenHeader {...headerProps} />}
-        {isOffline && <Banner tone="warning" icon="cloud-offline-outline" title="Offline" />}
-        {banner}
-      </View>
+      <PinnedArea maxHeight="35%">
+        <View style={[columnStyle, styles.header]}>
+          {header ?? <ScreenHeader {...headerProps} />}
+          {isOffline && <Banner tone="warning" icon="cloud-offline-outline" title="Offline" />}
+          {banner}
+        </View>
+      </PinnedArea>
       {children}
       {footer ? (
-        <View style={[columnStyle, styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
-          {footer}
-        </View>
+        <PinnedArea maxHeight="40%">
+          <View style={[columnStyle, styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
+            {footer}
+          </View>
+        </PinnedArea>
       ) : null}
     </KeyboardAvoidingView>
   );

@@ -47,5 +47,5 @@ export function Text({
 
 const useStyles = createStyles(() => ({
   ...textVariants,
-  base: { flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums'] },
+  base: { flexShrink: 1, minWidth: 0, maxWidth: '100%', fontVariant: ['tabular-nums'] },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, type FlexStyle } from 'react-native';
+import { ScrollView, useWindowDimensions, type FlexStyle } from 'react-native';
 
 import { Row, Stack } from './Stack';
 
@@ -13,6 +13,28 @@ export function useIsLargeText(): boolean {
 /** Wraps an icon or avatar beside text. It is omitted when large text needs the width. */
 export function Decoration({ children }: { children: ReactNode }): ReactNode {
   return useIsLargeText() ? null : children;
+}
+
+/** Wraps a header or footer. With large text it scrolls within `maxHeight`, which leaves room for the body. */
+export function PinnedArea({
+  maxHeight,
+  children,
+}: {
+  maxHeight: `${number}%`;
+  children: ReactNode;
+}): ReactNode {
+  if (!useIsLargeText()) return children;
+  return (
+    <ScrollView
+      tabIndex={0}
+      alwaysBounceVertical={false}
+      persistentScrollbar
+      keyboardShouldPersistTaps="handled"
+      style={{ flexGrow: 0, flexShrink: 0, maxHeight }}
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
 interface SplitRowProps {
