@@ -16,7 +16,7 @@ import type { ScreenCase } from './screenCases';
 
 const LAYOUT_CHECKS = [findOverflowingText, findBrokenWords, findSmallTargets, findCrampedScrollAreas];
 
-/** Opens a case once, saves a screenshot of it on each display, and returns its faults. */
+/** Opens a case once, and returns its faults on each display. */
 export async function auditCase(page: Page, state: AppState, { name, path, steps = [] }: ScreenCase) {
   const waitUntilReady = state.isLoading ? waitForStableDom : waitUntilLoaded;
   await applyDisplay(page, DISPLAYS[0]);
@@ -30,9 +30,8 @@ export async function auditCase(page: Page, state: AppState, { name, path, steps
   for (const display of DISPLAYS) {
     await applyDisplay(page, display);
     await waitUntilReady(page);
-    await page.screenshot({
-      path: `build/audit/${[state.name, display.name, name].map(kebabCase).join('/')}.jpg`,
-    });
+    const screenshotPath = `build/audit/${[state.name, display.name, name].map(kebabCase).join('/')}.jpg`;
+    if (!display.skipsScreenshot) await page.screenshot({ path: screenshotPath });
     const checks = display.runsAxe ? [...LAYOUT_CHECKS, findAxeViolations] : LAYOUT_CHECKS;
     const results = await Promise.all(checks.map((findFaults) => findFaults(page)));
     faults.push(...uniq(results.flat()).map((fault) => `${display.name} | ${fault}`));

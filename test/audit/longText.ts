@@ -12,7 +12,7 @@ export const UNSPACED_NAME = LONG_NAME.replaceAll(' ', '').slice(0, LIMITS.textL
 const TYPED_FIELDS = new Set(
   `accessNotes actorName address bay carParkAddress carParkName city colour companyName contactName
    customerName description driverFirstName driverName driverNotes failReason firstName level make model name
-   notes partnerBrand reason sellerName`.split(/\s+/),
+   notes partnerBrand sellerName summary title`.split(/\s+/),
 );
 
 /** Sets every typed field of every stored document to `text`. */
