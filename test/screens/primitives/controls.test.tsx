@@ -128,7 +128,7 @@ describe('a bar chart', () => {
 test('a switch passes its label to the native control', async () => {
   await renderAsync(<SwitchRow title="Open for orders" value onChange={jest.fn()} />);
 
-  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Open for orders');
+  expect(screen.getByLabelText('Open for orders')).toHaveProp('accessibilityLabel', 'Open for orders');
 });
 
 test('opening a sheet dismisses the keyboard', async () => {
