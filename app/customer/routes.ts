@@ -19,7 +19,7 @@ export type CustomerStackParamList = CustomerAccountStackParamList & {
   OrderFuel: undefined;
   ChooseLocation: undefined;
   ParkingSpot: undefined;
-  OrderDetail: { orderId: string };
+  OrderDetail: { orderId: string; isJustPlaced?: boolean };
   EditOrderSpot: { orderId: string };
   ReportProblem: { orderId: string };
   PaymentMethods: undefined;

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { showToast } from '@/components/ui/primitives';
 import { usePlaceOrder } from '@/hooks/usePlaceOrder';
 
 import type { CustomerScreenProps } from '../routes';
@@ -8,10 +7,9 @@ import { OrderForm } from './OrderForm';
 import { OrderSelectionGate } from './OrderSelectionGate';
 
 export function OrderFuelScreen({ navigation }: CustomerScreenProps<'OrderFuel'>): ReactElement {
-  const placement = usePlaceOrder((orderId) => {
-    showToast('Order placed');
-    navigation.replace('OrderDetail', { orderId });
-  });
+  const placement = usePlaceOrder((orderId) =>
+    navigation.replace('OrderDetail', { orderId, isJustPlaced: true }),
+  );
   return (
     <OrderSelectionGate>
       {(selection) => <OrderForm selection={selection} placement={placement} />}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { PushOffer } from '@/app/account/PushOffer';
 import { DeliveryDetails } from '@/components/ui/customer/orderDetail/DeliveryDetails';
+import { OrderConfirmation } from '@/components/ui/customer/orderDetail/OrderConfirmation';
 import { OrderProgress } from '@/components/ui/customer/orderDetail/OrderProgress';
 import { ProblemStatus } from '@/components/ui/customer/orderDetail/ProblemStatus';
 import { OrderReceipt, PriceProof } from '@/components/ui/orders';
@@ -19,12 +20,16 @@ import { DeliveryPhoto } from './DeliveryPhoto';
 import { InvoiceButton } from './InvoiceButton';
 import { OrderGate } from './OrderGate';
 
-function OrderDetail({ order }: { order: Order }): ReactElement {
+function OrderDetail({ order, isJustPlaced }: { order: Order; isJustPlaced?: boolean }): ReactElement {
   const navigation = useCustomerNavigation();
   const { canReorder, startReorder } = useReorder();
   const now = useNow();
   const { id: orderId, status, deliveryPrice } = order;
   const isOpen = isOpenStatus(status);
+  const isDelivered = status === 'delivered';
+  const receipt = (
+    <OrderReceipt order={order}>{order.invoiceRevision > 0 && <InvoiceButton order={order} />}</OrderReceipt>
+  );
 
   return (
     <Screen
@@ -35,16 +40,16 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
       }
     >
       {order.payment.owingCents > 0 && <OwingBanner />}
+      {isJustPlaced && status === 'scheduled' && <OrderConfirmation order={order} />}
       <OrderProgress order={order} now={now} />
       {isOpen && <PushOffer />}
+      {isDelivered && receipt}
       <DeliveryDetails
         order={order}
         onEditSpot={canEditSpot(status) ? () => navigation.navigate('EditOrderSpot', { orderId }) : undefined}
       />
       {isOpen && <CancelOrderButton order={order} />}
-      <OrderReceipt order={order}>
-        {order.invoiceRevision > 0 && <InvoiceButton order={order} />}
-      </OrderReceipt>
+      {!isDelivered && receipt}
       {isOpen && (
         <PriceProof
           price={order.quotedPrice}
@@ -74,5 +79,10 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
 }
 
 export function OrderDetailScreen({ route }: CustomerScreenProps<'OrderDetail'>): ReactElement {
-  return <OrderGate orderId={route.params.orderId}>{(order) => <OrderDetail order={order} />}</OrderGate>;
+  const { orderId, isJustPlaced } = route.params;
+  return (
+    <OrderGate orderId={orderId}>
+      {(order) => <OrderDetail order={order} isJustPlaced={isJustPlaced} />}
+    </OrderGate>
+  );
 }
