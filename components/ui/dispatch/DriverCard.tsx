@@ -5,7 +5,7 @@ import { formatLitres } from '@/domain/format';
 import { FUEL_GRADE_LABELS, FUEL_GRADES } from '@/domain/model/fuel';
 
 import { CallButton } from '../admin/ContactButtons';
-import { Avatar, Card, Divider, Icon, Row, Stack, Text, Touchable } from '../primitives';
+import { Avatar, Card, Decoration, Divider, Icon, Row, Stack, Text, Touchable } from '../primitives';
 import { DriverSummary } from './DriverSummary';
 import { RouteTimeline } from './RouteTimeline';
 
@@ -24,7 +24,9 @@ export function DriverCard({ driver, now, map, isExpanded, onToggle }: DriverCar
     <Card accessibilityLabel={driver.name}>
       <Touchable aria-expanded={isExpanded} onPress={onToggle}>
         <Row>
-          <Avatar name={driver.name} />
+          <Decoration>
+            <Avatar name={driver.name} />
+          </Decoration>
           <Stack gap="none" fill>
             <Text variant="bodyStrong">{driver.name}</Text>
             <DriverSummary driver={driver} now={now} />

@@ -10,7 +10,18 @@ import { STATUS_LABELS } from '@/domain/orders/status';
 import { formatWindow } from '@/domain/time';
 
 import { NumberPlate } from '../orders';
-import { Badge, Icon, IconButton, ListGroup, Row, Section, Stack, Text, Touchable } from '../primitives';
+import {
+  Badge,
+  Icon,
+  IconButton,
+  ListGroup,
+  Row,
+  Section,
+  SplitRow,
+  Stack,
+  Text,
+  Touchable,
+} from '../primitives';
 
 interface OrderGroupCardProps {
   group: OrderGroup;
@@ -59,6 +70,7 @@ export function OrderGroupCard({
 }: OrderGroupCardProps): ReactElement {
   const styles = useStyles();
   const { window, carPark, orders } = group;
+  const countLabel = isPartial ? `${orders.length}+ orders` : formatCount(orders.length, 'order');
   const isOverdue = window.windowEnd <= now;
   return (
     <Stack>
@@ -69,11 +81,16 @@ export function OrderGroupCard({
           onPress={() => onToggle(orders)}
         >
           <Stack fill>
-            <Text variant="bodyStrong">{carPark.name}</Text>
+            <SplitRow
+              trailing={
+                <Text variant="small" color="muted">
+                  {countLabel}
+                </Text>
+              }
+            >
+              <Text variant="bodyStrong">{carPark.name}</Text>
+            </SplitRow>
           </Stack>
-          <Text variant="small" color="muted">
-            {isPartial ? `${orders.length}+ orders` : formatCount(orders.length, 'order')}
-          </Text>
         </CheckboxRow>
         {orders.map((order) => (
           <Row key={order.id} gap="none" style={styles.orderRow}>

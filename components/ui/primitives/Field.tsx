@@ -29,7 +29,7 @@ export function Field({
       <Row justify="space-between">
         <Text variant="smallStrong">{label}</Text>
         {counter ? (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" style={{ flexShrink: 0 }}>
             {counter}
           </Text>
         ) : null}
