@@ -49,6 +49,7 @@ test('an amount that is declined again stays owing until it is waived', async ({
   await page.getByRole('button', { name: 'Charge $87.07' }).click();
   await expect(page.getByRole('dialog').getByRole('alert')).toContainText('declined');
   await page.getByRole('button', { name: 'Not now' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
   await page.getByRole('button', { name: 'Waive' }).click();
   await confirmStaffAction(page, 'Waive $87.07');
 

@@ -65,6 +65,7 @@ export function AssignSheet({
   return (
     <Sheet
       isOpen
+      isDirty={reason !== ''}
       title={orderIds.length === 1 ? 'Who takes this order?' : `Who takes these ${orderIds.length} orders?`}
       onClose={onClose}
     >
