@@ -70,7 +70,7 @@ test('acceptance 8: No access fails the order, releases the hold and refunds the
   await page.getByRole('button', { name: 'No access' }).click();
   await page.getByRole('button', { name: 'Gate closed' }).click();
 
-  await expect(page.getByRole('heading', { name: 'No jobs assigned' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'All done for now' })).toBeVisible();
   await expectStoredOrder(backend, order, {
     status: 'failed',
     failureType: 'noAccess',

@@ -32,7 +32,7 @@ export function AreaScope({ title, serviceAreaId, children }: AreaScopeProps): R
       empty={{
         icon: 'map-outline',
         title: 'Add a city first',
-        message: 'Car parks and prices belong to a city.',
+        message: 'Orders, car parks and prices belong to a city. Setup lists every step to launch one.',
         action: { label: 'Add a city', onPress: () => navigation.navigate('ServiceArea') },
       }}
     />

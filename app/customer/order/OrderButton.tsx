@@ -48,7 +48,7 @@ export function OrderButton({ selection, quote, window, placement }: OrderButton
     return <Button label="Confirm you work here" onPress={() => navigation.navigate('ParkingSpot')} />;
   }
   if (!window) return <DisabledOrderButton reason="Choose a delivery window" />;
-  if (!defaultPaymentMethodId) return <AddCardButton />;
+  if (!defaultPaymentMethodId) return <AddCardButton detail="Then place your order" />;
 
   const { centsPerLitre } = offer.quote;
   const amount = requestedLitres === null ? 'Full tank' : formatLitres(requestedLitres);

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { QueryScreen } from '@/components/ui/primitives';
 import type { ResolvedDraft } from '@/domain/orders/draft';
+import { useCars } from '@/hooks/useCars';
 import { useOrderSelection } from '@/hooks/useOrderSelection';
 
 import { useCustomerNavigation } from '../routes';
@@ -14,6 +15,7 @@ interface OrderSelectionGateProps {
 export function OrderSelectionGate({ children }: OrderSelectionGateProps): ReactElement {
   const navigation = useCustomerNavigation();
   const selection = useOrderSelection();
+  const hasCars = Boolean(useCars().data?.length);
   if (selection.data) return children(selection.data);
 
   return (
@@ -23,7 +25,7 @@ export function OrderSelectionGate({ children }: OrderSelectionGateProps): React
       empty={{
         icon: 'car-sport-outline',
         title: 'No car to fill',
-        message: 'Each car can have one order at a time.',
+        message: hasCars ? 'Each car can have one order at a time.' : 'Add yours to order fuel for it.',
         action: { label: 'Add car', onPress: () => navigation.navigate('AddCar') },
       }}
     />

@@ -10,7 +10,12 @@ function getDisabledReason(isAvailable: boolean, isOnline: boolean): string | un
   return isOnline ? undefined : 'Needs a connection';
 }
 
-export function AddCardButton({ onAdded }: { onAdded?: (debt: DebtStatus) => void }): ReactElement {
+interface AddCardButtonProps {
+  detail?: string;
+  onAdded?: (debt: DebtStatus) => void;
+}
+
+export function AddCardButton({ detail, onAdded }: AddCardButtonProps): ReactElement {
   const addCard = useAddCard();
   const disabledReason = getDisabledReason(addCard.isAvailable, useIsOnline());
   return (
@@ -19,7 +24,7 @@ export function AddCardButton({ onAdded }: { onAdded?: (debt: DebtStatus) => voi
       <Button
         label="Add a card"
         icon="add"
-        detail={disabledReason}
+        detail={disabledReason ?? detail}
         isDisabled={disabledReason !== undefined}
         isLoading={addCard.isPending}
         onPress={() => addCard.mutate(undefined, { onSuccess: (debt) => debt && onAdded?.(debt) })}

@@ -35,7 +35,7 @@ export function SpendingScreen(): ReactElement {
         query={spending}
         empty={{
           icon: 'stats-chart-outline',
-          title: 'No fills in this year',
+          title: 'No fills this financial year',
           message: 'After a fill, you’ll see what you spent and saved here.',
         }}
       >

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StopCard } from '@/components/ui/driver';
 import { EmptyState, ListScreen, Section } from '@/components/ui/primitives';
 import { isDue, listStops, type Stop } from '@/domain/jobs/stops';
+import { calculateDayProgress } from '@/domain/jobs/totals';
 import { formatRelativeDate, toLocalDate } from '@/domain/time';
 import { useJobs } from '@/hooks/driver/useJobs';
 import { useNow } from '@/hooks/useNow';
@@ -24,6 +25,7 @@ export function JobsScreen(): ReactElement {
   const jobs = useJobs();
   const now = useNow();
   const stops = jobs.data && listStops(jobs.data);
+  const hasFinishedJobs = calculateDayProgress(jobs.data ?? [], now).doneCount > 0;
   const hasOnlyLaterStops = stops?.[0] !== undefined && !isDue(stops[0].window, now);
 
   function renderStop(stop: Stop, index: number): ReactElement {
@@ -51,8 +53,8 @@ export function JobsScreen(): ReactElement {
         </>
       }
       empty={{
-        icon: 'car-outline',
-        title: 'No jobs assigned',
+        icon: hasFinishedJobs ? 'checkmark-done' : 'car-outline',
+        title: hasFinishedJobs ? 'All done for now' : 'No jobs assigned',
         message: 'New jobs show up here as soon as they’re yours.',
       }}
     />

@@ -40,7 +40,7 @@ export function QueryView<Data>({ query, skeleton, empty, children }: QueryViewP
         <EmptyState
           icon="cloud-offline-outline"
           tone="warning"
-          title="Not saved on this phone"
+          title="Not available offline"
           message="This will load as soon as you’re back online."
         />
       );

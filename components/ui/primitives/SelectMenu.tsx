@@ -89,6 +89,7 @@ const useStyles = createStyles((theme) => ({
     borderWidth: 1,
     borderColor: theme.colors.border,
     backgroundColor: theme.colors.card,
+    boxShadow: `0 6px 20px ${theme.colors.shadow}`,
   },
   text: { color: theme.colors.text },
   search: { padding: spacing.sm },

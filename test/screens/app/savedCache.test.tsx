@@ -92,7 +92,7 @@ test('a cache of another format version is discarded', async () => {
 
   await renderApp({ isReachable: false, element: <Plate /> });
 
-  expect(await screen.findByText('Not saved on this phone')).toBeOnTheScreen();
+  expect(await screen.findByText('Not available offline')).toBeOnTheScreen();
 });
 
 test('the cache stays under 1 MB, counted in bytes', async () => {

@@ -21,7 +21,7 @@ function listVisibleStates() {
   const elements = {
     loading: screen.queryByRole('progressbar'),
     failed: screen.queryByRole('button', { name: 'Try again' }),
-    offline: screen.queryByText('Not saved on this phone'),
+    offline: screen.queryByText('Not available offline'),
     empty: screen.queryByText('No cars'),
     data: screen.queryByText('BRM123'),
   };
