@@ -39,6 +39,7 @@ test('a new customer’s order is assigned, delivered and paid, through each rol
     await chooseLitres(customerPage, 40);
     await enterCard(customerPage);
     await submitOrder(customerPage);
+    await expect(customerPage.getByRole('heading', { name: 'Order placed' })).toBeVisible();
   });
 
   await test.step('an admin assigns the order', async () => {

@@ -80,7 +80,7 @@ test('a hold that was declined in the background does not decline the next attem
 
   await pressControl(/Place order/);
 
-  expect(await screen.findByText('Order placed')).toBeOnTheScreen();
+  expect(await screen.findByText('Your order')).toBeOnTheScreen();
   const [pendingId, , placedId] = placeOrder.mock.calls.map(([input]) => input.orderId);
   expect(placedId).not.toBe(pendingId);
 });
