@@ -13,7 +13,7 @@ import { CompanyScreen } from './companies/CompanyScreen';
 import { CustomerScreen } from './customers/CustomerScreen';
 import { PlanPreviewScreen } from './dispatch/PlanPreviewScreen';
 import { OrderScreen } from './orders/OrderScreen';
-import { adminLinks, type AdminStackParamList, type AdminTabParamList } from './routes';
+import { adminLinks, type AdminStackParamList } from './routes';
 import { SearchScreen } from './search/SearchScreen';
 import { CarParkScreen } from './setup/CarParkScreen';
 import { CarParkImportScreen } from './setup/CarParkImportScreen';
