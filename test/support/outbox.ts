@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { isPending } from '@/domain/jobs/outboxEntry';
 import { openOutbox, type Outbox, type OutboxOptions } from '@/store/outbox/openOutbox';
 import { calculateBackoffMs } from '@/store/outbox/scheduler';
-import { createOutboxStorage } from '@/store/outbox/storage';
+import { createOutboxStorage, type BatchStorage } from '@/store/outbox/storage';
 
 /** The parts of a phone that survive a restart of the app: AsyncStorage and the photo files. */
 export function createPhoneStorage(initialValues: Record<string, string> = {}) {
@@ -17,10 +17,10 @@ export function createPhoneStorage(initialValues: Record<string, string> = {}) {
       multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
       multiSet: async (pairs) => pairs.forEach(([key, value]) => values.set(key, value)),
       multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
-    },
+    } satisfies BatchStorage,
     photos: {
-      readBase64: async (fileName) => photoFiles.get(fileName) ?? null,
-      deletePhoto: async (fileName) => void photoFiles.delete(fileName),
+      readBase64: async (fileName: string) => photoFiles.get(fileName) ?? null,
+      deletePhoto: async (fileName: string) => void photoFiles.delete(fileName),
     },
   };
 }
