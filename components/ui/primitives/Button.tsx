@@ -77,7 +77,7 @@ export function Button({
         </Text>
       </Row>
       {detail ? (
-        <Text variant="caption" align="center" numberOfLines={2} style={{ color: text }}>
+        <Text variant="caption" align="center" numberOfLines={3} style={{ color: text }}>
           {detail}
         </Text>
       ) : null}
