@@ -18,7 +18,7 @@ export async function arriveAtJob(page: Page) {
 }
 
 /** In a browser, the camera is a file chooser. */
-export async function takePhoto(page: Page) {
+async function takePhoto(page: Page) {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Take fuel cap photo' }).click();
   await (await fileChooser).setFiles(PHOTO_PATH);
