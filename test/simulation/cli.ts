@@ -25,7 +25,10 @@ async function main() {
   const options = parseOptions();
   console.log(`Simulating ${options.orderCount} orders with seed ${options.seed}`);
   const backend = await startBackend();
-  const { counts, violations } = await runSimulation(backend, options);
+  const { counts, violations } = await runSimulation(backend, {
+    ...options,
+    onProgress: (placedCount) => console.log(`${placedCount} orders placed`),
+  });
 
   for (const name of Object.keys(counts).sort()) console.log(`${String(counts[name]).padStart(7)}  ${name}`);
   for (const violation of violations.slice(0, MAX_PRINTED_VIOLATIONS))

@@ -1,4 +1,5 @@
 import countBy from 'lodash/countBy';
+import noop from 'lodash/noop';
 import remove from 'lodash/remove';
 
 import { isOpenStatus } from '@/domain/orders/status';
@@ -82,7 +83,7 @@ async function recoverFromFaults(world: World) {
 }
 
 /** `seed` fixes the random sequence. Concurrent calls draw from it in whatever order they are scheduled. */
-export async function runSimulation(backend: Backend, { seed, orderCount }) {
+export async function runSimulation(backend: Backend, { seed, orderCount, onProgress = noop }) {
   const world = await createWorld(backend, { seed, orderCount });
   let placedCount = 0;
   let idleRoundCount = 0;
@@ -90,6 +91,7 @@ export async function runSimulation(backend: Backend, { seed, orderCount }) {
     await runRound(world);
     const previousCount = placedCount;
     placedCount = await countDocuments(backend, 'orders');
+    onProgress(placedCount);
     idleRoundCount = placedCount > previousCount ? 0 : idleRoundCount + 1;
   }
   if (placedCount < orderCount)

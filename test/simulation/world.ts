@@ -4,8 +4,8 @@ import { createRandom, sampleInteger, sampleItem } from '@/functions/src/dispatc
 import type { Backend } from '@/test/support/backend';
 import { addCard, createScenario, createUser, LIST_PRICE } from '@/test/support/fixtures';
 
-const MAX_CUSTOMER_COUNT = 60;
-const DRIVER_COUNT = 3;
+const MAX_CUSTOMER_COUNT = 80;
+const CUSTOMERS_PER_DRIVER = 2;
 
 function createSampler(seed: number) {
   const random = createRandom(seed);
@@ -35,7 +35,9 @@ export async function createWorld(backend: Backend, { seed, orderCount }) {
     carPark,
     customers: await Promise.all(times(customerCount, () => createCustomer(backend))),
     drivers: await Promise.all(
-      times(DRIVER_COUNT, () => createUser(backend, { role: 'driver', serviceAreaIds: [area.id] })),
+      times(Math.ceil(customerCount / CUSTOMERS_PER_DRIVER), () =>
+        createUser(backend, { role: 'driver', serviceAreaIds: [area.id] }),
+      ),
     ),
     /** The list price and the area average from each time on, computed without the server. */
     priceHistory: [
