@@ -4,6 +4,7 @@ import remove from 'lodash/remove';
 
 import { isOpenStatus } from '@/domain/orders/status';
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
+import { getCollection, readQuery } from '@/functions/src/core/firestore';
 import type { Backend } from '@/test/support/backend';
 
 import { adjustOrder, cancelOrderAsAdmin, dispatchOrder, resolveAttentionItems } from './adminActor';
@@ -21,9 +22,17 @@ async function recordFinalStatus(world: World, orderId: string) {
   if (!isOpenStatus(status)) world.finalStatuses.set(orderId, status);
 }
 
+/** Checked as soon as an order is confirmed, because two orders for a car could both finish within the round. */
+async function checkCarLock(world: World, carId: string) {
+  const orders = await readQuery(getCollection(world.backend.db, 'orders').where('carId', '==', carId));
+  const openCount = orders.filter((order) => isOpenStatus(order.status)).length;
+  if (openCount > 1) world.violations.push(`Car ${carId} has ${openCount} open orders`);
+}
+
 async function runOrder(world: World, customer, car) {
   const orderId = await orderFuel(world, customer, car);
   if (!orderId) return;
+  await checkCarLock(world, car.id);
   await Promise.all([
     world.sampleBoolean(0.9) && dispatchOrder(world, orderId),
     world.sampleBoolean(0.06) && dispatchOrder(world, orderId),
@@ -42,7 +51,7 @@ function runCustomer(world: World, customer, cars) {
   return Promise.all([
     manageAccount(world, customer.id),
     runOrder(world, customer, car),
-    world.sampleBoolean(0.3) && runOrder(world, customer, world.sampleItem(cars)),
+    world.sampleBoolean(0.3) && runOrder(world, customer, world.sampleItem([car, ...cars])),
     world.sampleBoolean(0.05) && sendCall(world, customer, 'deleteCar', { carId: car.id }),
   ]);
 }
