@@ -9,8 +9,8 @@ import { getPorts, LOOPBACK_HOST, type StackName } from './ports';
 import { assertEmulatorPrerequisites } from './prerequisites';
 import { startProcess } from './processes';
 
-/** Matches what the functions log, and the CLI's reports of a failure. */
-const NOTABLE_LINE_PATTERN = /^>(?!.*"severity":"DEBUG")|Error\b|ERROR|Failed/;
+/** Matches the functions' warnings and errors, and the CLI's reports of a failure. */
+const NOTABLE_LINE_PATTERN = /^>(?!.*"severity":"(DEBUG|INFO)")|Error\b|ERROR|Failed/;
 
 export interface EmulatorOptions {
   stackName: StackName;
