@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { decodeLocalReceipt, encodeLocalReceipt } from '@/dev/localReceipt';
 import { MINUTE_MS } from '@/domain/time';
+import { FEE_BUNDLES } from '@/functions/src/credits/fees';
 import type { Backend } from '@/lib/backend/types';
 import type { Billing, PurchaseResult } from '@/lib/services/providers';
 
@@ -12,9 +13,9 @@ import { StoreSheet, type StoreOutcome } from './StoreSheet';
 const SLOW_RESPONSE_MS = 15_000;
 
 /** Each unfinished receipt is an AsyncStorage key of its own. As at a real store, it outlives a sign-out. */
-export function createLocalBilling({ auth, call }: Backend): Billing {
+export function createLocalBilling({ auth }: Backend): Billing {
   return {
-    listBundles: async () => (await call('getFeeSchedule', {})).bundles,
+    listBundles: async () => FEE_BUNDLES,
     finish: (receipt) => AsyncStorage.removeItem(receipt),
 
     async purchase(bundleId: string): Promise<PurchaseResult> {
