@@ -35,7 +35,8 @@ export function useHeartbeat(jobs: DriverJob[] | undefined): { hasClockSkew: boo
   const isOnShift = Boolean(useShift().data);
   const openJobs = (jobs ?? []).filter(isOpenJob);
   const acknowledgedOrderIds = openJobs.filter((job) => job.acknowledgedAt === null).map(({ id }) => id);
-  const statusKey = openJobs.map(({ id, status }) => `${id}:${status}`).join();
+  // Includes finished jobs: otherwise one that opens and finishes within the debounce leaves the key unchanged.
+  const statusKey = (jobs ?? []).map(({ id, status }) => `${id}:${status}`).join();
   const debouncedStatusKey = useDebouncedValue(statusKey, STATUS_DEBOUNCE_MS);
 
   const { data: hasClockSkew = false } = useQuery({

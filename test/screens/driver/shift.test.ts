@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 
 import { HOUR_MS } from '@/domain/time';
@@ -123,4 +123,20 @@ test('a heartbeat that needs a new position opens no system dialog', async () =>
     ),
   );
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('a job that is finished before any heartbeat saw it open still causes one', async () => {
+  const { backend } = await renderDriverApp({ jobs: [], driverStatuses: [ON_SHIFT_STATUS] });
+  await screen.findByText('7 more jobs pencilled in');
+  await act(() => jest.advanceTimersByTimeAsync(5_000));
+  backend.call.mockClear();
+
+  await act(async () =>
+    backend.setDocument(
+      'jobs',
+      buildCurrentJob({ status: 'delivered', deliveredLitres: 38.5, finishedAt: Date.now() }),
+    ),
+  );
+
+  await waitFor(() => expect(listCallInputs(backend, 'sendHeartbeat')).toHaveLength(1));
 });
