@@ -1,4 +1,6 @@
+import { setTimeout } from 'node:timers/promises';
 import { test as baseTest, expect, type Page } from '@playwright/test';
+import { HOUR_MS } from '@/domain/time';
 import type { BackendClient } from '@/test/support/backendClient';
 import { assertIndexesDeclared } from '@/test/support/indexCheck';
 import { createDevice, type Device, type DeviceOptions } from './device';
@@ -16,6 +18,14 @@ interface TestFixtures {
   openApp: (options?: DeviceOptions & { path?: string }) => Promise<Page>;
 }
 
+const HOUR_MARGIN_MS = 45_000;
+
+/** The windows on offer change on the hour, which must not happen between a test's quote and its order. */
+async function waitPastImminentHour() {
+  const remainingMs = HOUR_MS - (Date.now() % HOUR_MS);
+  if (remainingMs < HOUR_MARGIN_MS) await setTimeout(remainingMs);
+}
+
 export const test = baseTest.extend<TestFixtures, { workerBackend: BackendClient }>({
   workerBackend: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
@@ -30,6 +40,7 @@ export const test = baseTest.extend<TestFixtures, { workerBackend: BackendClient
 
   backend: [
     async ({ workerBackend }, use) => {
+      await waitPastImminentHour();
       workerBackend.clock.set(Date.now());
       await Promise.all([workerBackend.reset(), resetLocalServices()]);
       await use(workerBackend);
