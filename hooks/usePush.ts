@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import type { PushMessage } from '@/lib/services/providers';
+import type { PushMessage } from '@/domain/model/user';
 import { getUserStorageKey } from '@/lib/userStorage';
 
 import { useProfile } from './useProfile';

@@ -3,9 +3,9 @@ import { randomUUID } from 'expo-crypto';
 import differenceBy from 'lodash/differenceBy';
 
 import { ConfirmSheet } from '@/components/ui/primitives';
-import type { Notification } from '@/domain/model/user';
+import type { Notification, PushMessage } from '@/domain/model/user';
 import type { Backend, Database, Unsubscribe } from '@/lib/backend/types';
-import type { Push, PushMessage, PushRegistration } from '@/lib/services/providers';
+import type { Push, PushRegistration } from '@/lib/services/providers';
 
 import { presentSheet } from './sheetHost';
 

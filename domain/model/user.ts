@@ -52,3 +52,5 @@ export interface Notification {
   read: boolean;
   createdAt: number;
 }
+
+export type PushMessage = Pick<Notification, 'title' | 'body' | 'orderId'>;

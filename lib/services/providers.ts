@@ -1,5 +1,5 @@
 import type { FeeBundle } from '@/domain/model/credit';
-import type { Notification } from '@/domain/model/user';
+import type { PushMessage } from '@/domain/model/user';
 
 export type PurchaseResult =
   | { status: 'purchased' | 'pending'; receipt: string }
@@ -15,8 +15,6 @@ export interface Billing {
   /** Call only after the server has granted the receipt's credits. */
   finish(receipt: string): Promise<void>;
 }
-
-export type PushMessage = Pick<Notification, 'title' | 'body' | 'orderId'>;
 
 export type PushRegistration = { status: 'granted'; token: string } | { status: 'denied' };
 

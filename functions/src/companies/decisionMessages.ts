@@ -1,8 +1,8 @@
 import type { Company } from '@/domain/model/carPark';
+import type { PushMessage } from '@/domain/model/user';
 import { formatStaffInvitation } from '@/domain/staffInvitation';
 
 import { renderMail, type MailContent } from '../mail/mailTemplate';
-import type { PushMessage } from '../providers/pushSender';
 
 export function buildDecisionNotification({ name, status, rejectionReason }: Company): PushMessage {
   return status === 'approved'

@@ -1,11 +1,11 @@
 import type { ArrivalEstimate, Order } from '@/domain/model/order';
+import type { PushMessage } from '@/domain/model/user';
 import { formatTime, MINUTE_MS } from '@/domain/time';
 
 import { runForEach } from '../core/concurrency';
 import { getCollection, getReference, readDocument, readQuery } from '../core/firestore';
 import type { Services } from '../core/services';
 import { sendPush, writeNotification } from '../notifications/notify';
-import type { PushMessage } from '../providers/pushSender';
 import { isFillLate, type ScheduledFill } from './schedule';
 
 const NOTICEABLE_TIME_MS = 5 * MINUTE_MS;

@@ -1,10 +1,9 @@
-import type { User } from '@/domain/model/user';
+import type { PushMessage, User } from '@/domain/model/user';
 import { DAY_MS } from '@/domain/time';
 
 import { addTimeToLive, getCollection, type Writer } from '../core/firestore';
 import { describeError } from '../core/logger';
 import type { Services } from '../core/services';
-import type { PushMessage } from '../providers/pushSender';
 
 const RETENTION_MS = 90 * DAY_MS;
 

@@ -1,8 +1,7 @@
 import { formatCents, formatLitres } from '@/domain/format';
 import type { Order } from '@/domain/model/order';
+import type { PushMessage } from '@/domain/model/user';
 import { getPayableCents } from '@/domain/orders/amounts';
-
-import type { PushMessage } from '../providers/pushSender';
 
 type MessageText = Pick<PushMessage, 'title' | 'body'>;
 

@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual';
 
 import type { Order } from '@/domain/model/order';
 import type { PaymentAttempt } from '@/domain/model/paymentAttempt';
-import type { User } from '@/domain/model/user';
+import type { PushMessage, User } from '@/domain/model/user';
 import { getBalanceCents } from '@/domain/orders/amounts';
 import { isOpenStatus } from '@/domain/orders/status';
 import { Refusal } from '@/domain/refusal';
@@ -16,7 +16,6 @@ import { issueInvoice } from '../invoices/issueInvoice';
 import { writeJob } from '../jobs/writeJob';
 import { sendPush, writeNotification } from '../notifications/notify';
 import { planPayment } from '../payments/planPayment';
-import type { PushMessage } from '../providers/pushSender';
 import { recordTotalsChange } from '../reports/dailyTotals';
 import { recordSpendingChange } from '../reports/monthlySpending';
 import { removeBooking } from '../serviceAreas/bookings';

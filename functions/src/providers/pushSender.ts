@@ -1,8 +1,4 @@
-export interface PushMessage {
-  title: string;
-  body: string;
-  orderId: string | null;
-}
+import type { PushMessage } from '@/domain/model/user';
 
 export interface PushSender {
   /** `tokens` come from the app's `Push.register()`. */
