@@ -117,6 +117,8 @@ test(
     app = await launchApp(phoneStorage, link);
     await waitForPendingCount(app.outbox, 0);
     app.terminate();
+    // The server may still be handling requests that the app sent before its restart.
+    await backend.waitForPendingCalls();
 
     const orders = await backend.listDocuments('orders', { status: 'delivered' });
     expect(orders.map(({ timeline }) => timeline.filter(({ actionId }) => actionId))).toMatchObject(

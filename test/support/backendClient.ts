@@ -33,6 +33,26 @@ export function createBackendClient({ projectId, settings, clock }) {
   };
   const defaultServices = createDevServices({ projectId, settings, clock, logger });
   const services = { ...defaultServices };
+  const pendingCalls = new Set<Promise<unknown>>();
+
+  async function call<Name extends OperationName>(
+    caller,
+    operation: Name,
+    input = {} as OperationInput<Name>,
+  ) {
+    const pendingCall = callInProcess(services, caller, operation, input);
+    pendingCalls.add(pendingCall);
+    try {
+      return await pendingCall;
+    } finally {
+      pendingCalls.delete(pendingCall);
+    }
+  }
+
+  /** A handler keeps running after its caller stops waiting, and would otherwise run on into a later test. */
+  async function waitForPendingCalls() {
+    await Promise.allSettled(pendingCalls);
+  }
 
   return {
     projectId,
@@ -42,8 +62,8 @@ export function createBackendClient({ projectId, settings, clock }) {
     logs,
     clock: { ...clock, advance: (durationMs: number) => clock.set(clock.now() + durationMs) },
 
-    call: <Name extends OperationName>(caller, operation: Name, input = {} as OperationInput<Name>) =>
-      callInProcess(services, caller, operation, input),
+    call,
+    waitForPendingCalls,
 
     runSchedule: (name: ScheduleName) => runSchedule(services, SCHEDULES[name]),
 
@@ -56,6 +76,7 @@ export function createBackendClient({ projectId, settings, clock }) {
     },
 
     async reset() {
+      await waitForPendingCalls();
       Object.assign(services, defaultServices);
       logs.length = 0;
       await Promise.all([
@@ -64,7 +85,10 @@ export function createBackendClient({ projectId, settings, clock }) {
       ]);
     },
 
-    close: () => defaultServices.db.terminate(),
+    async close() {
+      await waitForPendingCalls();
+      await defaultServices.db.terminate();
+    },
   };
 }
 
