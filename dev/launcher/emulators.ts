@@ -11,18 +11,25 @@ import { startProcess } from './processes';
 
 /** Matches the functions' warnings and errors, and the CLI's reports of a failure. */
 const NOTABLE_LINE_PATTERN = /^>(?!.*"severity":"(DEBUG|INFO)")|Error\b|ERROR|Failed/;
+/** Without the optimising compiler and parallel collector, the emulator leaves more CPU to the app and tests. */
+const FAST_START_JAVA_OPTIONS = '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1';
 
 export interface EmulatorOptions {
   stackName: StackName;
   /** The entry point for the Functions emulator. Without it, only Auth and Firestore start. */
   functionsEntryPoint?: string;
   host?: string;
-  heapMegabytes?: number;
+  javaOptions?: string;
 }
 
 /** Starts the Firebase emulators. Their full logs are in `build/<stackName>`. */
 export async function startEmulators(options: EmulatorOptions): Promise<Service> {
-  const { stackName, functionsEntryPoint, host = LOOPBACK_HOST, heapMegabytes = 1024 } = options;
+  const {
+    stackName,
+    functionsEntryPoint,
+    host = LOOPBACK_HOST,
+    javaOptions = FAST_START_JAVA_OPTIONS,
+  } = options;
   const ports = getPorts(stackName);
   assertEmulatorPrerequisites();
   await assertPortsFree([ports.auth, ports.firestore, ports.firestoreWebsocket, ports.hub]);
@@ -43,7 +50,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Service>
       ...getEmulatorEnvironment(ports),
       ...getServerEnvironment(ports),
       ...(await createCliEnvironment(stackDirectory)),
-      JAVA_TOOL_OPTIONS: `-Xmx${heapMegabytes}m -XX:+UseSerialGC -XX:TieredStopAtLevel=1`,
+      JAVA_TOOL_OPTIONS: javaOptions,
     },
     readyPattern: /All emulators ready/,
     onLine: (line) => {
