@@ -1,4 +1,6 @@
 import { formatCount } from '../format';
+import type { AttentionItem } from '../model/admin';
+import { FEED_STATUS_ID } from '../model/collections';
 import type { FeedStatus } from '../model/price';
 import { HOUR_MS } from '../time';
 
@@ -18,5 +20,20 @@ export function getFeedProblem(status: FeedStatus, now: number): FeedProblem | n
   return {
     title: 'The price feed is stale',
     detail: `Its newest price is ${formatCount(ageHours, 'hour')} old. Customers can’t order on prices older than 24 hours.`,
+  };
+}
+
+/** Null when the feed is healthy. */
+export function buildFeedAttentionItem(status: FeedStatus, now: number): AttentionItem | null {
+  const problem = getFeedProblem(status, now);
+  if (!problem) return null;
+  return {
+    ...problem,
+    id: `feed_${FEED_STATUS_ID}`,
+    kind: 'feed',
+    subjectId: FEED_STATUS_ID,
+    orderId: null,
+    userId: null,
+    createdAt: status.lastAttemptAt,
   };
 }

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { AttentionKind } from '@/domain/model/admin';
-
+import { FEED_STATUS_ID } from '@/domain/model/collections';
+import { HOUR_MS } from '@/domain/time';
 import { buildDeliveredOrder, buildOrder, buildQuote } from '@/test/support/documentBuilders';
 import { enterText, pressControl } from '@/test/support/interactions';
 import { buildUser, renderApp } from '@/test/support/renderApp';
@@ -100,4 +101,33 @@ test('an action without a reason is not sent', async () => {
 
   expect(await screen.findByText('Give a reason.')).toBeOnTheScreen();
   expect(waiveOwing).not.toHaveBeenCalled();
+});
+
+describe('when the scheduled polls have stopped', () => {
+  function renderAfterLastPoll(ageHours: number, storedItems = []) {
+    const polledAt = Date.now() - ageHours * HOUR_MS;
+    const status = { id: FEED_STATUS_ID, error: null, lastAttemptAt: polledAt, newestObservedAt: polledAt };
+    return renderApp({
+      user: buildUser({ role: 'admin' }),
+      path: 'attention',
+      documents: { attention: storedItems, feedStatus: [status] },
+    });
+  }
+
+  test('prices that are 11 hours old raise no item', async () => {
+    await renderAfterLastPoll(11);
+    expect(await screen.findByText('All clear')).toBeOnTheScreen();
+  });
+
+  test('prices that are 12 hours old show as a stale feed', async () => {
+    await renderAfterLastPoll(12);
+    expect(await screen.findByText('The price feed is stale')).toBeOnTheScreen();
+  });
+
+  test('the current age replaces the item that the last poll stored', async () => {
+    const storedItem = { id: 'item-1', kind: 'feed', orderId: null, detail: '12 hours old', createdAt: 0 };
+    await renderAfterLastPoll(20, [storedItem]);
+    expect(await screen.findByText(/20 hours old/)).toBeOnTheScreen();
+    expect(screen.getByText('1 to sort out')).toBeOnTheScreen();
+  });
 });
