@@ -57,7 +57,10 @@ export async function seedWorkplaces({ callAt, now }: SeedClient, time: number):
     workEmail: 'wei@ironbark.test',
     estUsers: 140,
   });
-  await callAt(time + HOUR_MS, admin, 'approveCompany', { companyId: 'ironbark', reason: '' });
+  await callAt(time + HOUR_MS, admin, 'approveCompany', {
+    companyId: 'ironbark',
+    reason: 'Access confirmed',
+  });
   await callAt(now - 5 * HOUR_MS, CUSTOMERS.priya, 'registerWorkplace', {
     companyId: 'banksia',
     name: 'Banksia Health',

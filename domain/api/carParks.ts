@@ -3,7 +3,7 @@ import * as yup from 'yup';
 import { carParkFields, carParkRowSchema, TOO_MANY_ROWS_MESSAGE } from '../carParks/schemas';
 import { LIMITS } from '../limits';
 import type { CarParkSummary } from '../model/carPark';
-import { booleanField, idField, optionalPositionField, optionalText } from '../schemas/fields';
+import { booleanField, idField, optionalPositionField, optionalText, reasonField } from '../schemas/fields';
 import { declareResult, NO_RESULT, type OperationTable } from './operation';
 
 const NO_ROWS_MESSAGE = 'There are no car parks to import.';
@@ -36,7 +36,7 @@ export const carParkOperations = {
       carParkId: idField,
       ...carParkFields,
       active: booleanField,
-      reason: optionalText(LIMITS.notesLength),
+      reason: reasonField,
     }),
     result: NO_RESULT,
   },
@@ -50,7 +50,7 @@ export const carParkOperations = {
         .min(1, NO_ROWS_MESSAGE)
         .max(LIMITS.importRows, TOO_MANY_ROWS_MESSAGE)
         .required(NO_ROWS_MESSAGE),
-      reason: optionalText(LIMITS.notesLength),
+      reason: reasonField,
     }),
     result: declareResult<ImportCounts>(),
   },

@@ -1,16 +1,16 @@
 import * as yup from 'yup';
 
-import { LIMITS } from '../limits';
 import {
   coordinateFields,
   emailField,
   idField,
   integerField,
-  optionalText,
   reasonField,
   requiredText,
 } from '../schemas/fields';
 import { NO_RESULT, type OperationTable } from './operation';
+
+const decisionSchema = yup.object({ companyId: idField, reason: reasonField });
 
 export const companyOperations = {
   /** The app generates `companyId`, so a retry registers once. */
@@ -27,14 +27,6 @@ export const companyOperations = {
     }),
     result: NO_RESULT,
   },
-  approveCompany: {
-    access: 'admin',
-    input: yup.object({ companyId: idField, reason: optionalText(LIMITS.notesLength) }),
-    result: NO_RESULT,
-  },
-  rejectCompany: {
-    access: 'admin',
-    input: yup.object({ companyId: idField, reason: reasonField }),
-    result: NO_RESULT,
-  },
+  approveCompany: { access: 'admin', input: decisionSchema, result: NO_RESULT },
+  rejectCompany: { access: 'admin', input: decisionSchema, result: NO_RESULT },
 } satisfies OperationTable;

@@ -13,6 +13,8 @@ import {
 import { deliveredLitresField } from './jobs';
 import { declareResult, NO_RESULT, type OperationTable } from './operation';
 
+const NO_ORDERS_MESSAGE = 'Choose at least one order.';
+
 /** `reason` goes to the audit log, which customers cannot read. */
 const orderActionSchema = yup.object({ orderId: idField, reason: reasonField });
 
@@ -28,11 +30,12 @@ export const orderAdminOperations = {
     input: yup.object({
       orderIds: yup
         .array(idField)
-        .typeError('Choose at least one order.')
-        .min(1, 'Choose at least one order.')
+        .typeError(NO_ORDERS_MESSAGE)
+        .min(1, NO_ORDERS_MESSAGE)
         .max(LIMITS.ordersPerAssignment, `Assign up to ${LIMITS.ordersPerAssignment} orders at a time.`)
-        .required('Choose at least one order.'),
+        .required(NO_ORDERS_MESSAGE),
       driverId: idField,
+      /** Required for an order that already has another driver. */
       reason: optionalText(LIMITS.notesLength),
     }),
     result: declareResult<AssignmentResult>(),

@@ -1,11 +1,10 @@
 import * as yup from 'yup';
 
-import { LIMITS } from '../limits';
 import { FUEL_GRADES, mapGrades } from '../model/fuel';
 import type { FeedStatus, PriceCoverage, PriceQuote } from '../model/price';
 import type { WindowOption } from '../model/serviceArea';
 import { MAX_CENTS_PER_LITRE, MIN_CENTS_PER_LITRE } from '../prices/priceCap';
-import { choiceField, decimalField, idField, optionalText } from '../schemas/fields';
+import { choiceField, decimalField, idField, reasonField } from '../schemas/fields';
 import { declareResult, NO_INPUT, NO_RESULT, type OperationTable } from './operation';
 
 export interface QuoteOffer {
@@ -38,7 +37,7 @@ export const priceOperations = {
     input: yup.object({
       serviceAreaId: idField,
       ...mapGrades(() => listPriceField),
-      reason: optionalText(LIMITS.notesLength),
+      reason: reasonField,
     }),
     result: NO_RESULT,
   },

@@ -1,6 +1,5 @@
 import * as yup from 'yup';
 
-import { LIMITS } from '../limits';
 import {
   DEFAULT_AREA_SETTINGS,
   DEFAULT_DISPATCH_SETTINGS,
@@ -14,7 +13,7 @@ import {
   integerField,
   numberField,
   optionalPositionField,
-  optionalText,
+  reasonField,
   requiredText,
   stringField,
 } from '../schemas/fields';
@@ -77,7 +76,7 @@ export const serviceAreaOperations = {
       ),
       active: booleanField,
       dispatch: dispatchField,
-      reason: optionalText(LIMITS.notesLength),
+      reason: reasonField,
     }),
     result: NO_RESULT,
   },

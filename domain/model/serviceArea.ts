@@ -55,3 +55,7 @@ export interface WindowOption extends DeliveryWindow {
   dayLabel: 'Today' | 'Tomorrow';
   soldOut: boolean;
 }
+
+export function hasListPrices(area: ServiceArea): boolean {
+  return Object.values(area.listPrices).some((price) => price !== null);
+}

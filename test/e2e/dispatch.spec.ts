@@ -51,7 +51,7 @@ test('an admin assigns a whole car park and then reassigns one order', async ({
 
   await assignOnBoard(page, ['Kent Street Secure'], 'Sam Okafor');
   await expect(page.getByRole('group', { name: 'Sam Okafor' })).toContainText('2 jobs assigned');
-  await assignOnBoard(page, ['BBB222'], 'Lena Rossi');
+  await assignOnBoard(page, ['BBB222'], 'Lena Rossi', 'Closer driver');
 
   await expect(getOrderRow(page, 'AAA111')).toContainText('Sam');
   await expect(getOrderRow(page, 'BBB222')).toContainText('Lena');

@@ -185,7 +185,11 @@ test('an offline completion of a reassigned job is shown as a conflict and not c
   const page = await openApp({ user: scenario.driver });
   await openJob(page, 'BRM123');
   disconnectBackend(page);
-  await backend.call(scenario.admin, 'assignOrders', { orderIds: [order.id], driverId: otherDriver.id });
+  await backend.call(scenario.admin, 'assignOrders', {
+    orderIds: [order.id],
+    driverId: otherDriver.id,
+    reason: 'Closer driver',
+  });
 
   await completeJob(page, { litres: 38.5 });
   reconnectBackend(page);

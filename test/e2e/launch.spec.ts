@@ -24,6 +24,8 @@ async function openCityForOrders(page: Page, carParkName: string, { lat, lng }) 
   await clickButton(page, 'Open for orders');
   await page.getByRole('switch', { name: 'Open for orders' }).click();
   await clickButton(page, 'Save city');
+  await clickButton(page, 'Ready for orders');
+  await clickButton(page, 'Save changes');
   await clickButton(page, 'Not now');
 }
 

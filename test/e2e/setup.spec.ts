@@ -10,6 +10,7 @@ import {
   fillCity,
   fillFields,
   importCsv,
+  submitChanges,
   submitForm,
 } from './support/setupActions';
 import { expect, setFeedReply, test, waitForMail } from './support/test';
@@ -59,7 +60,7 @@ test('list prices are set beside the area averages', async ({ backend, openApp }
   await expect(page.getByRole('group', { name: 'Premium 98' })).toContainText('208.0 c/L');
 
   await fillFields(page, { 'Premium 98 list price': '205,9', 'Premium Diesel list price': '' });
-  await submitForm(page, 'Save prices');
+  await submitChanges(page, 'Save prices');
   expect((await backend.readDocument('serviceAreas', area.id)).listPrices).toEqual({
     premium95: 210,
     premium98: 205.9,
@@ -99,7 +100,7 @@ test('closing a car park changes nothing else about it', async ({ backend, openA
   const { admin, carPark } = await createScenario(backend);
   const page = await openApp({ user: admin, path: `/setup/car-park?carParkId=${carPark.id}` });
   await page.getByRole('switch', { name: 'Open for orders' }).click();
-  await submitForm(page, 'Save car park');
+  await submitChanges(page, 'Save car park');
   expect(await backend.readDocument('carParks', carPark.id)).toEqual({ ...carPark, active: false });
 });
 

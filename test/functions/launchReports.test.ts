@@ -29,6 +29,7 @@ describe('launch checklist', () => {
       polygon: ADELAIDE_POLYGON,
       timezone: 'Australia/Adelaide',
       active: false,
+      reason: 'New city',
     });
 
     expect((await backend.call(admin, 'getLaunchChecklist')).areas).toMatchObject([

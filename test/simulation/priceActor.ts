@@ -20,6 +20,7 @@ export async function changePrices(world: World) {
   await backend.call(world.admin, 'setListPrices', {
     serviceAreaId: world.area.id,
     ...mapGrades(() => listPrice),
+    reason: 'Simulation',
   });
 
   if (world.sampleBoolean(0.2)) {

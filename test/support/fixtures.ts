@@ -87,6 +87,7 @@ export async function createCarPark(backend: BackendClient, admin: User, fields 
     clearanceMetres: 2.2,
     accessNotes: 'Enter from Kent Street.',
     driverNotes: `Gate code ${GATE_CODE}`,
+    reason: 'New car park',
     ...fields,
   });
   return backend.readDocument('carParks', carParkId);
@@ -136,6 +137,7 @@ export async function createScenario(backend: BackendClient, options = {}) {
     timezone: 'Australia/Sydney',
     active: true,
     jobsPerWindow: 2000,
+    reason: 'New city',
   };
   // Not through `saveServiceArea`, which would also poll the feed.
   await storeServiceArea(
@@ -143,7 +145,11 @@ export async function createScenario(backend: BackendClient, options = {}) {
     OPERATIONS.saveServiceArea.input.cast({ ...areaInput, ...options.area }),
     admin,
   );
-  await backend.call(admin, 'setListPrices', { serviceAreaId, ...mapGrades(() => LIST_PRICE) });
+  await backend.call(admin, 'setListPrices', {
+    serviceAreaId,
+    ...mapGrades(() => LIST_PRICE),
+    reason: 'First prices',
+  });
   await setStationPrices(backend, stationPrices);
   const carPark = await createCarPark(backend, admin, options.carPark);
 
@@ -196,7 +202,11 @@ export function buildJobAction({ backend }: Scenario, order, overrides = {}) {
 /** Takes a scheduled order to `assigned`, `en_route` or `arrived`. */
 export async function advanceOrder(scenario: Scenario, order, status: 'assigned' | 'en_route' | 'arrived') {
   const { backend, admin, driver } = scenario;
-  await backend.call(admin, 'assignOrders', { orderIds: [order.id], driverId: driver.id });
+  await backend.call(admin, 'assignOrders', {
+    orderIds: [order.id],
+    driverId: driver.id,
+    reason: 'Closer driver',
+  });
   if (status !== 'assigned') await backend.call(driver, 'startJob', buildJobAction(scenario, order));
   if (status === 'arrived') await backend.call(driver, 'arriveAtJob', buildJobAction(scenario, order));
   return backend.readDocument('orders', order.id);

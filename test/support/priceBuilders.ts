@@ -46,6 +46,7 @@ export function buildAreaInput(overrides = {}) {
     polygon: JSON.stringify(buildSquare()),
     timezone: 'Australia/Sydney',
     active: true,
+    reason: 'Launch',
     ...overrides,
   };
 }

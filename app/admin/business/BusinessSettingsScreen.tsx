@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ReasonField } from '@/components/ui/admin/ReasonField';
-import { FormScreen, FormTextField } from '@/components/ui/forms';
+import { AuditedFormScreen } from '@/components/ui/admin/AuditedFormScreen';
+import { FormTextField } from '@/components/ui/forms';
 import { QueryScreen, Section, showToast } from '@/components/ui/primitives';
 import { OPERATIONS } from '@/domain/api';
 import { DEFAULT_BUSINESS_SETTINGS, type BusinessSettings } from '@/domain/model/admin';
@@ -34,7 +34,12 @@ function BusinessSettingsForm({ settings }: { settings: BusinessSettings | null 
   });
 
   return (
-    <FormScreen title={TITLE} form={form} submitLabel="Save details">
+    <AuditedFormScreen
+      title={TITLE}
+      form={form}
+      submitLabel="Save details"
+      reasonSuggestions={['Details changed', 'Fixing a mistake', 'New app release']}
+    >
       <Section title="On new invoices">
         <FormTextField name="sellerName" label="Seller" autoCapitalize="words" />
         <FormTextField name="sellerAbn" label="ABN" inputMode="numeric" />
@@ -64,8 +69,7 @@ function BusinessSettingsForm({ settings }: { settings: BusinessSettings | null 
           autoCorrect={false}
         />
       </Section>
-      <ReasonField />
-    </FormScreen>
+    </AuditedFormScreen>
   );
 }
 

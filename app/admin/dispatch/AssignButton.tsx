@@ -6,20 +6,21 @@ import type { Order } from '@/domain/model/order';
 import { AssignSheet } from './AssignSheet';
 
 export function AssignButton({ order }: { order: Order }): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  // A copy, because the live order gains its driver before the assignment call returns.
+  const [assigningOrder, setAssigningOrder] = useState<Order | null>(null);
   return (
     <>
       <Button
         label={order.driverId ? 'Reassign' : 'Assign'}
         variant="secondary"
         size="small"
-        onPress={() => setIsOpen(true)}
+        onPress={() => setAssigningOrder(order)}
       />
-      {isOpen && (
+      {assigningOrder && (
         <AssignSheet
           serviceAreaId={order.serviceAreaId}
-          orderIds={[order.id]}
-          onClose={() => setIsOpen(false)}
+          orders={[assigningOrder]}
+          onClose={() => setAssigningOrder(null)}
         />
       )}
     </>

@@ -53,7 +53,7 @@ export function OrdersPane({
   const now = useNow();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   // A copy of the selection, which shrinks as assigned orders leave a filtered list.
-  const [assigningIds, setAssigningIds] = useState<string[] | null>(null);
+  const [assigningOrders, setAssigningOrders] = useState<Order[] | null>(null);
   const groups = orders.data && groupOrders(orders.data);
   const selectedOrders = (orders.data ?? []).filter(({ id }) => selectedIds.includes(id));
 
@@ -98,18 +98,18 @@ export function OrdersPane({
           selectedOrders.length > 0 && (
             <SelectionActions
               orders={selectedOrders}
-              onAssign={() => setAssigningIds(selectedOrders.map(({ id }) => id))}
+              onAssign={() => setAssigningOrders(selectedOrders)}
               onClear={() => setSelectedIds([])}
             />
           )
         }
       />
-      {assigningIds && (
+      {assigningOrders && (
         <AssignSheet
           serviceAreaId={serviceAreaId}
-          orderIds={assigningIds}
+          orders={assigningOrders}
           onAssigned={() => setSelectedIds([])}
-          onClose={() => setAssigningIds(null)}
+          onClose={() => setAssigningOrders(null)}
         />
       )}
     </>

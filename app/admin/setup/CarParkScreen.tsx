@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
+import { AuditedFormScreen } from '@/components/ui/admin/AuditedFormScreen';
 import { Columns } from '@/components/ui/admin/Columns';
-import { ReasonField } from '@/components/ui/admin/ReasonField';
-import { FormScreen, FormSwitchRow } from '@/components/ui/forms';
+import { FormSwitchRow } from '@/components/ui/forms';
 import {
   ListGroup,
   QueryScreen,
@@ -59,7 +59,7 @@ function CarParkForm({ carPark, area }: { carPark: CarPark | null; area: Service
       accessNotes: carPark?.accessNotes ?? '',
       driverNotes: carPark?.driverNotes ?? '',
       active: carPark?.active ?? true,
-      reason: '',
+      reason: carPark ? '' : 'New car park',
     },
     onSubmit: async (input) => {
       await saveCarPark.mutateAsync(input);
@@ -69,12 +69,13 @@ function CarParkForm({ carPark, area }: { carPark: CarPark | null; area: Service
   });
 
   return (
-    <FormScreen
+    <AuditedFormScreen
       isWide
       title={carPark ? 'Edit car park' : 'Add a car park'}
       subtitle={area.city}
       form={form}
       submitLabel="Save car park"
+      reasonSuggestions={['Access changed', 'Site manager asked', 'Fixing a mistake']}
     >
       <Columns>
         <>
@@ -99,10 +100,9 @@ function CarParkForm({ carPark, area }: { carPark: CarPark | null; area: Service
           <Section title="Getting in">
             <CarParkAccessFields />
           </Section>
-          {carPark && <ReasonField label="Reason (optional)" />}
         </>
       </Columns>
-    </FormScreen>
+    </AuditedFormScreen>
   );
 }
 

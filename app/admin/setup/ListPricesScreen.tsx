@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { AuditedFormScreen } from '@/components/ui/admin/AuditedFormScreen';
 import { Columns } from '@/components/ui/admin/Columns';
-import { ReasonField } from '@/components/ui/admin/ReasonField';
-import { FormScreen } from '@/components/ui/forms';
 import { Banner, showToast } from '@/components/ui/primitives';
 import { ListPriceCard } from '@/components/ui/setup/ListPriceCard';
 import { OPERATIONS } from '@/domain/api';
 import { FUEL_GRADES, mapGrades } from '@/domain/model/fuel';
+import { hasListPrices } from '@/domain/model/serviceArea';
 import { useForm } from '@/hooks/useForm';
 import { useOperationMutation } from '@/hooks/useOperation';
 import { usePriceCoverage } from '@/hooks/usePriceSetup';
@@ -25,7 +25,7 @@ function ListPricesForm({ area, areas }: AreaSelection): ReactElement {
     initialValues: {
       serviceAreaId: area.id,
       ...mapGrades((grade) => area.listPrices[grade]?.toFixed(1) ?? ''),
-      reason: '',
+      reason: hasListPrices(area) ? '' : 'First prices',
     },
     onSubmit: async (input) => {
       await setListPrices.mutateAsync(input);
@@ -35,7 +35,14 @@ function ListPricesForm({ area, areas }: AreaSelection): ReactElement {
   });
 
   return (
-    <FormScreen isWide title={TITLE} subtitle={area.city} form={form} submitLabel="Save prices">
+    <AuditedFormScreen
+      isWide
+      title={TITLE}
+      subtitle={area.city}
+      form={form}
+      submitLabel="Save prices"
+      reasonSuggestions={['Wholesale price changed', 'Following the market', 'Fixing a mistake']}
+    >
       <AreaChips area={area} areas={areas} isDisabled={form.dirty} />
       {coverageQuery.isError && (
         <Banner
@@ -49,8 +56,7 @@ function ListPricesForm({ area, areas }: AreaSelection): ReactElement {
           <ListPriceCard key={grade} grade={grade} averages={coverageQuery.data?.averages[grade]} />
         ))}
       </Columns>
-      <ReasonField label="Reason (optional)" />
-    </FormScreen>
+    </AuditedFormScreen>
   );
 }
 

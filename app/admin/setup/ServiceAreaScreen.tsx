@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
+import { AuditedFormScreen } from '@/components/ui/admin/AuditedFormScreen';
 import { Columns } from '@/components/ui/admin/Columns';
-import { ReasonField } from '@/components/ui/admin/ReasonField';
-import { FormScreen, FormSwitchRow, FormTextField } from '@/components/ui/forms';
+import { FormSwitchRow, FormTextField } from '@/components/ui/forms';
 import { ListGroup, ListRow, QueryScreen, Section, showToast } from '@/components/ui/primitives';
 import { DispatchFields } from '@/components/ui/setup/DispatchFields';
 import { OpeningHoursFields } from '@/components/ui/setup/OpeningHoursFields';
@@ -37,6 +37,7 @@ function ServiceAreaForm({ area }: { area: ServiceArea | null }): ReactElement {
     },
   });
   const { boundary, parseError } = tryParseBoundary(form.values.polygon);
+  const isOpening = form.values.active && !initialValues.active;
 
   function closeWaitlistOffer(): void {
     if (waitlistOffer === 'afterSave') navigation.goBack();
@@ -44,7 +45,15 @@ function ServiceAreaForm({ area }: { area: ServiceArea | null }): ReactElement {
   }
 
   return (
-    <FormScreen isWide title={area?.city ?? 'Add a city'} form={form} submitLabel="Save city">
+    <AuditedFormScreen
+      isWide
+      title={area?.city ?? 'Add a city'}
+      form={form}
+      submitLabel="Save city"
+      reasonSuggestions={
+        isOpening ? ['Ready for orders'] : ['Demand changed', 'Drivers changed', 'Fixing a mistake']
+      }
+    >
       <Columns>
         <>
           <FormTextField name="city" label="City" autoCapitalize="words" />
@@ -82,7 +91,6 @@ function ServiceAreaForm({ area }: { area: ServiceArea | null }): ReactElement {
               />
             </Section>
           )}
-          {area && <ReasonField label="Reason (optional)" />}
         </>
       </Columns>
       <WaitlistOfferSheet
@@ -91,7 +99,7 @@ function ServiceAreaForm({ area }: { area: ServiceArea | null }): ReactElement {
         city={area?.city ?? form.values.city.trim()}
         onClose={closeWaitlistOffer}
       />
-    </FormScreen>
+    </AuditedFormScreen>
   );
 }
 

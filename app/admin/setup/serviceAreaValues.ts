@@ -58,7 +58,7 @@ export function buildInitialValues(area: ServiceArea | null): ServiceAreaValues 
       automatic,
       depot: depot ? mapValues(depot, String) : { lat: '', lng: '' },
     },
-    reason: '',
+    reason: area ? '' : 'New city',
   };
 }
 

@@ -12,7 +12,7 @@ interface AuditEntryRowProps {
 }
 
 export function AuditEntryRow({ entry, timeLabel, subjectLabel, onPress }: AuditEntryRowProps): ReactElement {
-  const lines = [subjectLabel, entry.reason && `“${entry.reason}”`, `${entry.actorName} · ${timeLabel}`];
+  const lines = [subjectLabel, `“${entry.reason}”`, `${entry.actorName} · ${timeLabel}`];
   return (
     <ListRow
       leading={<Avatar name={entry.actorName} />}

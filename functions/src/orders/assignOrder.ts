@@ -7,6 +7,8 @@ import type { Services } from '../core/services';
 import { transitionOrder } from './transition';
 import { updateOrder } from './updateOrder';
 
+const FIRST_ASSIGNMENT_REASON = 'Needed a driver';
+
 interface Assignment {
   orderId: string;
   driverId: string;
@@ -35,10 +37,18 @@ export async function assignOrder(services: Services, assignment: Assignment): P
     // A repeat must not send a job that the driver has started back to `assigned`.
     if (order.driverId === driverId) return order;
     if (staffAction) {
-      const summary = `${order.driverId ? 'Reassigned' : 'Assigned'} to ${driverName}`;
+      const isReassignment = order.driverId !== null;
+      if (isReassignment && staffAction.reason === '') {
+        throw new Refusal(
+          'invalidInput',
+          'This order already has a driver. Give a reason to reassign it.',
+          'reason',
+        );
+      }
       recordStaffAction(services, transaction, {
-        ...staffAction,
-        summary,
+        actor: staffAction.actor,
+        summary: `${isReassignment ? 'Reassigned' : 'Assigned'} to ${driverName}`,
+        reason: staffAction.reason || FIRST_ASSIGNMENT_REASON,
         orderId,
         subjectUserId: order.userId,
       });

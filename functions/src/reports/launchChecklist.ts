@@ -2,7 +2,7 @@ import type { Firestore, Query } from 'firebase-admin/firestore';
 
 import type { AreaReadiness, LaunchChecklist } from '@/domain/api/reports';
 import { FEED_STATUS_ID } from '@/domain/model/collections';
-import type { ServiceArea } from '@/domain/model/serviceArea';
+import { hasListPrices, type ServiceArea } from '@/domain/model/serviceArea';
 import { DAY_MS } from '@/domain/time';
 
 import { readBusinessSettings } from '../core/businessSettings';
@@ -23,7 +23,7 @@ async function getAreaReadiness(db: Firestore, area: ServiceArea): Promise<AreaR
     serviceAreaId: area.id,
     city: area.city,
     hasCarParks,
-    hasListPrices: Object.values(area.listPrices).some((price) => price !== null),
+    hasListPrices: hasListPrices(area),
     hasDriver,
     isActive: area.active,
   };

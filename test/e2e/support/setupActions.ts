@@ -2,6 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import { FUEL_GRADE_LABELS } from '@/domain/model/fuel';
 
+import { confirmStaffAction } from './staffActions';
+
 export function clickButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).click();
 }
@@ -16,6 +18,13 @@ export async function fillFields(page: Page, valuesByLabel: Record<string, strin
 /** Submits a form that closes once it is saved. */
 export async function submitForm(page: Page, buttonName: string) {
   await clickButton(page, buttonName);
+  await expect(page.getByRole('button', { name: buttonName })).toBeHidden();
+}
+
+/** Submits the form of an existing record, which asks for a reason and closes once it is saved. */
+export async function submitChanges(page: Page, buttonName: string) {
+  await clickButton(page, buttonName);
+  await confirmStaffAction(page, 'Save changes');
   await expect(page.getByRole('button', { name: buttonName })).toBeHidden();
 }
 

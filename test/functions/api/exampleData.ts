@@ -94,6 +94,7 @@ async function createExampleData(backend: Backend) {
   await addCard(backend, customer);
   const otherCustomer = await createUser(backend);
   await addCard(backend, otherCustomer);
+  await backend.call(otherCustomer, 'joinWaitlist', { city: area.city });
   const otherCar = await createCar(backend, otherCustomer);
 
   return {

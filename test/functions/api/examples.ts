@@ -103,7 +103,11 @@ const ADMIN_SUPPORT: InputBuilders = {
   rejectCompany: ({ company }) => ({ companyId: company.id, reason }),
   grantGoodwillCredits: ({ customer }) => ({ requestId: 'request', userId: customer.id, credits: 1, reason }),
   resolveStoreRefund: () => ({ purchaseId: 'purchase', reason }),
-  assignOrders: ({ orders, driver }) => ({ orderIds: [orders.scheduled.id], driverId: driver.id, reason }),
+  assignOrders: ({ orders, otherDriver }) => ({
+    orderIds: [orders.assigned.id],
+    driverId: otherDriver.id,
+    reason,
+  }),
   cancelOrderAsAdmin: ({ orders }) => ({ orderId: orders.assigned.id, reason }),
   correctLitres: ({ orders }) => ({ orderId: orders.delivered.id, deliveredLitres: 35.8, reason }),
   refundOrder: ({ orders }) => ({

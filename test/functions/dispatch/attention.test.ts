@@ -98,7 +98,11 @@ describe('an unacknowledged job', () => {
       'an admin reassigns it',
       async () => {
         const { id: driverId } = await createSecondDriver(scenario);
-        await backend.call(scenario.admin, 'assignOrders', { orderIds: [order.id], driverId });
+        await backend.call(scenario.admin, 'assignOrders', {
+          orderIds: [order.id],
+          driverId,
+          reason: 'Closer driver',
+        });
       },
     ],
   ])('is cleared when %s', async (_event, resolveItem) => {

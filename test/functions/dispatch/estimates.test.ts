@@ -97,7 +97,11 @@ test('an unreachable driver’s expired estimate is cleared without a notificati
 test('a reassignment updates both drivers’ routes at once', async () => {
   const { id: driverId } = await createSecondDriver(scenario);
 
-  await backend.call(scenario.admin, 'assignOrders', { orderIds: [firstOrder.id], driverId });
+  await backend.call(scenario.admin, 'assignOrders', {
+    orderIds: [firstOrder.id],
+    driverId,
+    reason: 'Closer driver',
+  });
 
   expect((await backend.readDocument('routes', driverId)).orderIds).toEqual([firstOrder.id]);
   expect((await backend.readDocument('routes', scenario.driver.id)).orderIds).toEqual([secondOrder.id]);

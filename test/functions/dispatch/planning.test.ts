@@ -143,7 +143,11 @@ describe('a change between planning and committing', () => {
     const { id: driverId } = await createSecondDriver(scenario);
 
     await runDispatchAround(scenario, () =>
-      backend.call(scenario.admin, 'assignOrders', { orderIds: [order.id], driverId }),
+      backend.call(scenario.admin, 'assignOrders', {
+        orderIds: [order.id],
+        driverId,
+        reason: 'Closer driver',
+      }),
     );
 
     expect((await readOrder(order)).driverId).toBe(driverId);

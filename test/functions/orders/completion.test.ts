@@ -71,6 +71,7 @@ describe('the delivery price', () => {
     await backend.call(scenario.admin, 'setListPrices', {
       serviceAreaId: 'sydney',
       ...mapGrades(() => 201.5),
+      reason: 'Wholesale fell',
     });
     backend.clock.advance(25 * HOUR_MS);
 

@@ -142,7 +142,15 @@ test('refuses a car park that was deactivated after the quote', async () => {
   const scenario = await createScenario(backend);
   const input = await buildOrderInput(scenario);
   const { id: carParkId, name, lat, lng, type } = scenario.carPark;
-  await backend.call(scenario.admin, 'saveCarPark', { carParkId, name, lat, lng, type, active: false });
+  await backend.call(scenario.admin, 'saveCarPark', {
+    carParkId,
+    name,
+    lat,
+    lng,
+    type,
+    active: false,
+    reason: 'Resurfacing',
+  });
 
   await expect(backend.call(scenario.customer, 'placeOrder', input)).rejects.toMatchObject({
     code: 'carParkUnavailable',

@@ -158,6 +158,7 @@ test('a poll of one area makes five writes, however many stations it has', async
   const writeMethods = ['set', 'create', 'update', 'delete'].map((name) =>
     jest.spyOn(WriteBatch.prototype, name),
   );
-  await pollReply({ body: buildCurrentFeed(Array(100).fill(200)) });
+  backend.feedServer.setReply({ body: buildCurrentFeed(Array(100).fill(200)) });
+  await pollFeed(backend.services);
   expect(writeMethods.flatMap((method) => method.mock.calls)).toHaveLength(5);
 });

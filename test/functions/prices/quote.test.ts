@@ -20,7 +20,7 @@ function getQuote({ customer, carPark }) {
   return backend.call(customer, 'getQuote', { carParkId: carPark.id, fuelGrade: 'premium98' });
 }
 
-function setListPrice({ admin, area }, centsPerLitre, reason = '') {
+function setListPrice({ admin, area }, centsPerLitre, reason = 'Following the market') {
   return backend.call(admin, 'setListPrices', {
     serviceAreaId: area.id,
     ...area.listPrices,

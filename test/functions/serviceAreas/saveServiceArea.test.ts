@@ -32,7 +32,11 @@ test('a new area has default hours, no list prices and a depot at its centre', a
 test('a new area can be quoted before the next scheduled poll', async () => {
   backend.feedServer.setReply({ body: buildFeedBody([190, 191, 192], START_TIME, ADELAIDE_CENTRE) });
   await saveArea(ADELAIDE_AREA_INPUT);
-  await backend.call(scenario.admin, 'setListPrices', { serviceAreaId: 'adelaide', ...mapGrades(() => 210) });
+  await backend.call(scenario.admin, 'setListPrices', {
+    serviceAreaId: 'adelaide',
+    ...mapGrades(() => 210),
+    reason: 'First prices',
+  });
   const carPark = await createCarPark(backend, scenario.admin, ADELAIDE_CENTRE);
 
   const { quote } = await backend.call(scenario.customer, 'getQuote', {

@@ -15,7 +15,7 @@ function buildArea(id: string, city: string) {
   };
 }
 
-function renderBoard(operations = {}) {
+function renderBoard(operations = {}, orderFields = {}) {
   return renderApp({
     user: buildUser({ role: 'admin' }),
     path: 'dispatch?serviceAreaId=sydney',
@@ -23,7 +23,12 @@ function renderBoard(operations = {}) {
       serviceAreas: [buildArea('perth', 'Perth'), buildArea('sydney', 'Sydney')],
       users: [buildUser({ id: 'driver-1', role: 'driver', name: 'Sam Okafor', serviceAreaIds: ['sydney'] })],
       orders: [
-        buildOrder({ id: 'order-1', serviceAreaId: 'sydney', car: buildCar({ plate: 'SYD111' }) }),
+        buildOrder({
+          id: 'order-1',
+          serviceAreaId: 'sydney',
+          car: buildCar({ plate: 'SYD111' }),
+          ...orderFields,
+        }),
         buildOrder({ id: 'order-2', serviceAreaId: 'perth', car: buildCar({ plate: 'PER222' }) }),
       ],
     },
@@ -33,7 +38,7 @@ function renderBoard(operations = {}) {
 
 async function assignOrderToSam() {
   await pressControl(/SYD111/, 'checkbox');
-  await pressControl('Assign 1 order');
+  await pressControl(/^(Assign|Reassign) 1 order/);
   await pressControl(/Sam Okafor/, 'radio');
   await pressControl('Assign to Sam');
 }
@@ -63,4 +68,30 @@ test('a refused assignment shows its reason in the sheet', async () => {
   await assignOrderToSam();
 
   expect(await screen.findByText('We couldn’t find that driver.')).toBeOnTheScreen();
+});
+
+test('a reassignment without a reason is not sent', async () => {
+  const assignOrders = jest.fn();
+  await renderBoard({ assignOrders }, { status: 'assigned', driverId: 'driver-2' });
+
+  await assignOrderToSam();
+
+  expect(await screen.findByText('Give a reason.')).toBeOnTheScreen();
+  expect(assignOrders).not.toHaveBeenCalled();
+});
+
+test('the sheet asks for a reason when the order was assigned after it opened', async () => {
+  const assignOrders = jest
+    .fn()
+    .mockRejectedValueOnce(new Refusal('invalidInput', 'Give a reason to reassign it.', 'reason'))
+    .mockResolvedValue({ assignedCount: 1, skipped: [] });
+  await renderBoard({ assignOrders });
+
+  await assignOrderToSam();
+  await pressControl('Closer driver');
+  await pressControl('Assign to Sam');
+
+  await waitFor(() =>
+    expect(assignOrders.mock.calls).toMatchObject([[{ reason: '' }], [{ reason: 'Closer driver' }]]),
+  );
 });
