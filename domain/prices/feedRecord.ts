@@ -9,7 +9,7 @@ import { parseDecimal } from '../schemas/fields';
 import { MINUTE_MS } from '../time';
 import { MAX_CENTS_PER_LITRE, MIN_CENTS_PER_LITRE } from './priceCap';
 
-export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 export const REJECTION_LABELS: Record<RejectionCause, string> = {
   malformedRecord: 'Not a record with a grade',

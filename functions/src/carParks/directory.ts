@@ -12,7 +12,8 @@ import range from 'lodash/range';
 import type { CarPark } from '@/domain/model/carPark';
 import type { ServiceArea } from '@/domain/model/serviceArea';
 
-import { getPrivateCollection, readDocuments } from '../core/firestore';
+import { createCachedReader } from '../core/cachedReader';
+import { getPrivateCollection } from '../core/firestore';
 import { hashText } from '../core/hash';
 
 /** Keeps each document under Firestore's 1 MB for 5,000 car parks with the longest text, or 30,000 typical ones. */
@@ -53,11 +54,14 @@ function getShardOf(db: Firestore, carPark: CarPark): DocumentReference<Director
   return getShard(db, carPark.serviceAreaId, parseInt(hashText(carPark.id).slice(0, 2), 16) % SHARD_COUNT);
 }
 
-/** Every car park of `areas`, active or not. */
+const readShardEntries = createCachedReader((shard: DirectoryShard): DirectoryEntry[] =>
+  Object.values(shard.entries).map((entry) => JSON.parse(entry)),
+);
+
+/** Every car park of `areas`, active or not. Callers must not mutate the entries. */
 export async function readDirectory(db: Firestore, areas: ServiceArea[]): Promise<DirectoryEntry[]> {
   const references = areas.flatMap((area) => range(SHARD_COUNT).map((index) => getShard(db, area.id, index)));
-  const shards = await readDocuments(db, references);
-  return shards.flatMap((shard) => Object.values(shard?.entries ?? {})).map((entry) => JSON.parse(entry));
+  return (await readShardEntries(db, references)).flat();
 }
 
 export function writeDirectoryEntries(db: Firestore, transaction: Transaction, carParks: CarPark[]): void {

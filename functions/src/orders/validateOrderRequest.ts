@@ -12,7 +12,7 @@ import { getReference, readDocuments } from '../core/firestore';
 import type { Services } from '../core/services';
 import { getServiceFee } from '../credits/fees';
 import { findDefaultCard } from '../payments/planPayment';
-import { findSoldOutWindows } from '../serviceAreas/bookings';
+import { isSoldOut, readBookingCounts, type BookingCounts } from '../serviceAreas/bookings';
 import { listDeliveryWindows } from '../serviceAreas/windows';
 import type { ValidOrderRequest } from './draftOrder';
 
@@ -72,14 +72,15 @@ async function validateCarPark({ db }: Services, quote: PriceQuote): Promise<Ord
   return requireOrderableCarPark(carPark, area);
 }
 
-async function validateWindow(
-  { db, clock }: Services,
+function validateWindow(
   area: ServiceArea,
   windowStart: number,
-): Promise<DeliveryWindow> {
-  const window = listDeliveryWindows(area, clock.now()).find((option) => option.windowStart === windowStart);
+  bookingCounts: BookingCounts,
+  now: number,
+): DeliveryWindow {
+  const window = listDeliveryWindows(area, now).find((option) => option.windowStart === windowStart);
   if (!window) throw new Refusal('windowUnavailable', 'That time is no longer available. Choose another.');
-  if ((await findSoldOutWindows(db, area, [window])).length > 0) {
+  if (isSoldOut(area, window, bookingCounts)) {
     throw new Refusal('windowUnavailable', 'That time has sold out. Choose another.');
   }
   return window;
@@ -94,7 +95,10 @@ export async function validateOrderRequest(
   const car = validateCar(request);
   const card = validatePayment(request);
   const quote = validateQuote(request, car, services.clock.now());
-  const { carPark, area } = await validateCarPark(services, quote);
+  const [{ carPark, area }, bookingCounts] = await Promise.all([
+    validateCarPark(services, quote),
+    readBookingCounts(services.db, quote.serviceAreaId, [input.windowStart]),
+  ]);
   if (carPark.type === 'workplace' && !input.isStaffConfirmed) {
     throw new Refusal(
       'invalidInput',
@@ -102,6 +106,6 @@ export async function validateOrderRequest(
       'isStaffConfirmed',
     );
   }
-  const window = await validateWindow(services, area, input.windowStart);
+  const window = validateWindow(area, input.windowStart, bookingCounts, services.clock.now());
   return { input, customer, card, car, quote, carPark, area, window };
 }

@@ -29,12 +29,10 @@ export const priceHandlers: Handlers<keyof typeof priceOperations> = {
   async getPriceCoverage({ db, clock }, { serviceAreaId }) {
     const area = await readServiceArea(db, serviceAreaId);
     const now = clock.now();
-    const [carParks, premium95, premium98, premiumDiesel] = await Promise.all([
+    const [carParks, prices] = await Promise.all([
       readDirectory(db, [area]),
-      readStationPrices(db, area.id, 'premium95', now),
-      readStationPrices(db, area.id, 'premium98', now),
-      readStationPrices(db, area.id, 'premiumDiesel', now),
+      readStationPrices(db, area.id, now),
     ]);
-    return calculateCoverage(carParks, { premium95, premium98, premiumDiesel }, now);
+    return calculateCoverage(carParks, prices, now);
   },
 };

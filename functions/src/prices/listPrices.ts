@@ -10,7 +10,7 @@ import { recordStaffAction } from '../core/auditLog';
 import { getPrivateCollection, getReference } from '../core/firestore';
 import type { Services } from '../core/services';
 import { readServiceArea } from '../serviceAreas/readAreas';
-import { readVersionAt, type Version } from './history';
+import { createVersionReader, writeVersion, type Version } from './history';
 
 type ListPriceVersion = Version & Pick<ServiceArea, 'listPrices'>;
 
@@ -18,14 +18,16 @@ function getListPriceHistory(db: Firestore, serviceAreaId: string): CollectionRe
   return getPrivateCollection(db, `serviceAreas/${serviceAreaId}/listPriceHistory`);
 }
 
+const readListPricesAt = createVersionReader((version: ListPriceVersion) => version.listPrices);
+
 export async function readListPrice(
   db: Firestore,
   serviceAreaId: string,
   grade: FuelGrade,
   at: number,
 ): Promise<number | null> {
-  const version = await readVersionAt(getListPriceHistory(db, serviceAreaId), at);
-  return version?.listPrices[grade] ?? null;
+  const listPrices = await readListPricesAt(getListPriceHistory(db, serviceAreaId), at);
+  return listPrices?.[grade] ?? null;
 }
 
 function describeListPrice(grade: FuelGrade, centsPerLitre: number | null): string {
@@ -44,10 +46,9 @@ export async function setListPrices(
     const changedGrades = FUEL_GRADES.filter((grade) => listPrices[grade] !== area.listPrices[grade]);
     if (changedGrades.length === 0) return;
 
-    const effectiveAt = clock.now();
     const changes = changedGrades.map((grade) => describeListPrice(grade, listPrices[grade]));
     transaction.update(getReference(db, 'serviceAreas', area.id), { listPrices });
-    transaction.set(getListPriceHistory(db, area.id).doc(String(effectiveAt)), { effectiveAt, listPrices });
+    writeVersion(transaction, getListPriceHistory(db, area.id), { effectiveAt: clock.now(), listPrices });
     recordStaffAction(services, transaction, {
       actor: admin,
       summary: `Set list prices in ${area.city}: ${changes.join(', ')}`,

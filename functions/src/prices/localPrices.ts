@@ -16,8 +16,8 @@ export async function readAreaAverage(
   fuelGrade: FuelGrade,
   at: number,
 ): Promise<AreaAverage> {
-  const prices = await readStationPrices(db, carPark.serviceAreaId, fuelGrade, at);
-  return calculateAreaAverage(selectStations(prices, carPark, at));
+  const prices = await readStationPrices(db, carPark.serviceAreaId, at);
+  return calculateAreaAverage(selectStations(prices[fuelGrade], carPark, at));
 }
 
 /** The list price and area average in force at time `at`, whether or not the area is still active. */

@@ -19,30 +19,38 @@ import type { Services } from '../core/services';
 
 /** Spreads the writes of simultaneous orders. No transaction reads a shard, so none holds its lock for long. */
 const SHARD_COUNT = 4;
-const RETENTION_MS = 2 * DAY_MS;
+const WEEK_MS = 7 * DAY_MS;
 
-/** Part of one area's bookings for one day. Only the sum over the day's shards is meaningful. */
+/** Open orders by window start. */
+export type BookingCounts = Record<string, number>;
+
+/** Part of one area's bookings for one week. Only the sum over the week's shards is meaningful. */
 interface BookingShard {
-  countsByWindowStart: Record<string, number>;
+  countsByWindowStart: BookingCounts;
+}
+
+/** Counted from the epoch, so that finding a window's shards needs no time zone. */
+function getWeekIndex(windowStart: number): number {
+  return Math.floor(windowStart / WEEK_MS);
 }
 
 function getShard(
   db: Firestore,
   serviceAreaId: string,
-  serviceDate: string,
+  weekIndex: number,
   shardIndex: number,
 ): DocumentReference<BookingShard> {
   return getPrivateCollection<BookingShard>(db, 'bookings').doc(
-    `${serviceAreaId}_${serviceDate}_${shardIndex}`,
+    `${serviceAreaId}_${weekIndex}_${shardIndex}`,
   );
 }
 
 function incrementBookingCount(db: Firestore, transaction: Transaction, order: Order, delta: number): void {
-  const shard = getShard(db, order.serviceAreaId, order.serviceDate, randomInt(SHARD_COUNT));
+  const weekIndex = getWeekIndex(order.windowStart);
+  const shard = getShard(db, order.serviceAreaId, weekIndex, randomInt(SHARD_COUNT));
   const countsByWindowStart = { [order.windowStart]: FieldValue.increment(delta) };
-  transaction.set(shard, addTimeToLive({ countsByWindowStart }, order.windowStart + RETENTION_MS), {
-    merge: true,
-  });
+  const weekEnd = (weekIndex + 1) * WEEK_MS;
+  transaction.set(shard, addTimeToLive({ countsByWindowStart }, weekEnd), { merge: true });
 }
 
 /** Call it in the transaction that creates `order`. */
@@ -55,19 +63,21 @@ export function removeBooking({ db, clock }: Services, transaction: Transaction,
   if (clock.now() < order.windowStart) incrementBookingCount(db, transaction, order, -1);
 }
 
-/** Reads outside any transaction, so simultaneous orders may overshoot the capacity slightly. */
-export async function findSoldOutWindows(
+/** Reads outside any transaction, so simultaneous orders may overshoot a capacity slightly. */
+export async function readBookingCounts(
   db: Firestore,
-  area: Pick<ServiceArea, 'id' | 'jobsPerWindow'>,
-  windows: DeliveryWindow[],
-): Promise<DeliveryWindow[]> {
-  const serviceDates = uniq(windows.map((window) => window.serviceDate));
-  const shards = await readDocuments(
-    db,
-    serviceDates.flatMap((date) => range(SHARD_COUNT).map((index) => getShard(db, area.id, date, index))),
+  serviceAreaId: string,
+  windowStarts: number[],
+): Promise<BookingCounts> {
+  const references = uniq(windowStarts.map(getWeekIndex)).flatMap((weekIndex) =>
+    range(SHARD_COUNT).map((shardIndex) => getShard(db, serviceAreaId, weekIndex, shardIndex)),
   );
-  return windows.filter(
-    ({ windowStart }) =>
-      sumBy(shards, (shard) => shard?.countsByWindowStart[windowStart] ?? 0) >= area.jobsPerWindow,
+  const shards = await readDocuments(db, references);
+  return Object.fromEntries(
+    windowStarts.map((start) => [start, sumBy(shards, (shard) => shard?.countsByWindowStart[start] ?? 0)]),
   );
+}
+
+export function isSoldOut(area: ServiceArea, window: DeliveryWindow, counts: BookingCounts): boolean {
+  return (counts[window.windowStart] ?? 0) >= area.jobsPerWindow;
 }

@@ -1,5 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import type { Firestore } from 'firebase-admin/firestore';
+import map from 'lodash/map';
 import range from 'lodash/range';
 
 import {
@@ -11,7 +12,7 @@ import {
 import { formatHourRange } from '@/domain/openingHours';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toLocalDate } from '@/domain/time';
 
-import { findSoldOutWindows } from './bookings';
+import { isSoldOut, readBookingCounts } from './bookings';
 
 const WINDOW_MS = WINDOW_HOURS * HOUR_MS;
 const LEAD_TIME_MS = 2 * HOUR_MS;
@@ -61,10 +62,10 @@ export async function readWindowOptions(
 ): Promise<WindowOption[]> {
   const today = toLocalDate(now, getUtcOffsetMinutes(area.timezone, now));
   const windows = listDeliveryWindows(area, now);
-  const soldOutWindows = await findSoldOutWindows(db, area, windows);
+  const bookingCounts = await readBookingCounts(db, area.id, map(windows, 'windowStart'));
   return windows.map((window) => ({
     ...window,
     dayLabel: window.serviceDate === today ? 'Today' : 'Tomorrow',
-    soldOut: soldOutWindows.includes(window),
+    soldOut: isSoldOut(area, window, bookingCounts),
   }));
 }
