@@ -18,7 +18,11 @@ export function createFrozenClock(initialTime: number) {
 }
 
 async function deleteEmulatorData(host: string | undefined, resourcePath: string) {
-  const response = await fetch(`http://${host}/emulator/v1/projects/${resourcePath}`, { method: 'DELETE' });
+  const response = await fetch(`http://${host}/emulator/v1/projects/${resourcePath}`, {
+    method: 'DELETE',
+    // The Auth emulator may close an idle keep-alive connection just as the next request reuses it.
+    headers: { connection: 'close' },
+  });
   if (!response.ok) throw new Error(`DELETE ${resourcePath} returned status ${response.status}`);
 }
 
