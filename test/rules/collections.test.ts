@@ -33,6 +33,7 @@ const ACCESS_TABLE: Record<string, Access> = {
   accountDeletions: SERVER_ONLY,
   attention: ADMIN_ONLY,
   auditLog: ADMIN_ONLY,
+  areaDemand: SERVER_ONLY,
   bookings: SERVER_ONLY,
   carParkDirectory: SERVER_ONLY,
   carParks: ADMIN_ONLY,
@@ -56,7 +57,7 @@ const ACCESS_TABLE: Record<string, Access> = {
   rateLimits: SERVER_ONLY,
   routes: ADMIN_ONLY,
   serviceAreas: ADMIN_ONLY,
-  'serviceAreas/id/grades/id/priceSnapshots': SERVER_ONLY,
+  'serviceAreas/id/priceSnapshots': SERVER_ONLY,
   'serviceAreas/id/listPriceHistory': SERVER_ONLY,
   // Except for the public `settings/business`.
   settings: SERVER_ONLY,

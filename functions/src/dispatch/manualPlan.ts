@@ -13,7 +13,7 @@ import { readServiceArea } from '../serviceAreas/readAreas';
 import { commitRoutes } from './commitRoutes';
 import { isDueForAssignment } from './horizon';
 import { planArea } from './planArea';
-import { readOrders } from './queries';
+import { readOrders, readScheduledOrders } from './queries';
 import { buildRoute, scheduleFills } from './schedule';
 
 const PREVIEW_LIFETIME_MS = 10 * MINUTE_MS;
@@ -23,7 +23,8 @@ export async function previewPlan(
   input: OperationInput<'previewPlan'>,
 ): Promise<PlanPreview> {
   const context = { area: await readServiceArea(db, input.serviceAreaId), now: clock.now() };
-  const { drivers, unplanned, travelMinutes } = await planArea(db, context);
+  const scheduledOrders = await readScheduledOrders(db, context);
+  const { drivers, unplanned, travelMinutes } = await planArea(db, context, scheduledOrders);
   const dueOrders = drivers
     .flatMap(({ orders }) => orders)
     .filter((order) => order.status === 'scheduled' && isDueForAssignment(context, order));

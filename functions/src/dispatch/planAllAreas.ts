@@ -1,11 +1,14 @@
 import difference from 'lodash/difference';
 import uniq from 'lodash/uniq';
 
+import type { Order } from '@/domain/model/order';
+
 import { runForEach } from '../core/concurrency';
 import { describeError } from '../core/logger';
 import type { Services } from '../core/services';
 import { readServiceAreas } from '../serviceAreas/readAreas';
 import { commitRoutes } from './commitRoutes';
+import { writeAreaDemand } from './demand';
 import { raiseUnacknowledgedItems, syncUnplannableItems } from './dispatchAttention';
 import { isDueForAssignment, type DispatchContext } from './horizon';
 import { planArea, type AreaPlan } from './planArea';
@@ -15,10 +18,8 @@ import { updateRoute } from './updateRoute';
 const MANUAL_DISPATCH_REASON = 'No driver yet, and automatic dispatch is off.';
 
 /** The plan of an area without automatic dispatch: no routes, and every due order unplanned. */
-async function readManualPlan({ db }: Services, context: DispatchContext): Promise<AreaPlan> {
-  const dueOrders = (await readScheduledOrders(db, context)).filter((order) =>
-    isDueForAssignment(context, order),
-  );
+function buildManualPlan(context: DispatchContext, scheduledOrders: Order[]): AreaPlan {
+  const dueOrders = scheduledOrders.filter((order) => isDueForAssignment(context, order));
   return {
     drivers: [],
     unplanned: dueOrders.map((order) => ({ order, reason: MANUAL_DISPATCH_REASON })),
@@ -41,10 +42,12 @@ async function updateUnplannedRoutes(
 }
 
 async function dispatchArea(services: Services, context: DispatchContext): Promise<void> {
+  const scheduledOrders = await readScheduledOrders(services.db, context);
   const plan = context.area.dispatch.automatic
-    ? await planArea(services.db, context)
-    : await readManualPlan(services, context);
+    ? await planArea(services.db, context, scheduledOrders)
+    : buildManualPlan(context, scheduledOrders);
   await commitRoutes(services, context, plan.drivers, { assignsAll: false, staffAction: null });
+  await writeAreaDemand(services.db, context, scheduledOrders, plan.drivers);
   await syncUnplannableItems(services, context, plan.unplanned);
   await raiseUnacknowledgedItems(services, context);
   await updateUnplannedRoutes(services, context, plan);

@@ -11,7 +11,7 @@ import { isDueForAssignment, type DispatchContext } from './horizon';
 import { planRoutes } from './planner/planRoutes';
 import type { Budget, UnplannedReason } from './planner/problem';
 import { getItem } from './planner/solution';
-import { readAreaRoutes, readScheduledOrders, readShiftStatuses } from './queries';
+import { readAreaRoutes, readShiftStatuses } from './queries';
 import { isStarted } from './schedule';
 
 const ITERATIONS_PER_JOB = 500;
@@ -107,13 +107,13 @@ function removeDuplicateOrders(drivers: DriverState[], scheduledOrders: Order[])
 }
 
 /** Plans the rest of the area's day. Writes nothing. */
-export async function planArea(db: Firestore, context: DispatchContext): Promise<AreaPlan> {
+export async function planArea(
+  db: Firestore,
+  context: DispatchContext,
+  scheduledOrders: Order[],
+): Promise<AreaPlan> {
   const { area, now } = context;
-  const [scheduledOrders, statuses, routes] = await Promise.all([
-    readScheduledOrders(db, context),
-    readShiftStatuses(db, area.id),
-    readAreaRoutes(db, area.id),
-  ]);
+  const [statuses, routes] = await Promise.all([readShiftStatuses(db, area.id), readAreaRoutes(db, area.id)]);
   const availableStatuses = statuses.filter(
     (status) => getDriverAvailability(status, area.id, now) === 'available',
   );

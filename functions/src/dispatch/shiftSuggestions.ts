@@ -2,20 +2,18 @@ import type { Firestore } from 'firebase-admin/firestore';
 import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
-import uniqBy from 'lodash/uniqBy';
 
 import { MAX_STOCK_LITRES, type ShiftSuggestion } from '@/domain/api/dispatch';
 import { mapGrades, type ByGrade } from '@/domain/model/fuel';
-import type { Order } from '@/domain/model/order';
 import type { User } from '@/domain/model/user';
 import { formatTime, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import type { Services } from '../core/services';
 import { readServiceArea } from '../serviceAreas/readAreas';
 import { getUtcOffsetMinutes } from '../serviceAreas/windows';
-import { sumGradeLitres } from './demand';
+import { readAreaDemand, sumGradeLitres } from './demand';
 import { getPlanningHorizon, type DispatchContext } from './horizon';
-import { readAreaRoutes, readOpenJobs, readScheduledOrders } from './queries';
+import { readOpenJobs } from './queries';
 import { MAX_SHIFT_HOURS } from './shifts';
 
 /** Extra stock for the orders that are placed during the shift. */
@@ -33,46 +31,28 @@ function listEndOptions({ area, now }: DispatchContext): ShiftSuggestion['endOpt
   }));
 }
 
-/** The fraction of `orders` that one driver has time for in their windows. */
-function getWorkableFraction({ area, now }: DispatchContext, orders: Order[]): number {
-  const windowMs = sumBy(
-    uniqBy(orders, 'windowStart'),
-    (order) => order.windowEnd - Math.max(now, order.windowStart),
-  );
-  const fillCount = Math.ceil(
-    windowMs / MINUTE_MS / (area.dispatch.minutesPerFill + area.dispatch.entryMinutes),
-  );
-  return orders.length > fillCount ? fillCount / orders.length : 1;
-}
-
 /** Covers the driver's own jobs, plus an equal share of the unassigned orders or all that no route has. */
 async function suggestLitres(
   db: Firestore,
   context: DispatchContext,
   driverId: string,
 ): Promise<ByGrade<number>> {
-  const [openJobs, orders, routes] = await Promise.all([
+  const [openJobs, demand] = await Promise.all([
     readOpenJobs(db, driverId),
-    readScheduledOrders(db, context),
-    readAreaRoutes(db, context.area.id),
+    readAreaDemand(db, context.area.id),
   ]);
   const horizon = getPlanningHorizon(context);
   const ownJobs = openJobs.filter(
     (job) => job.serviceAreaId === context.area.id && job.windowStart <= horizon,
   );
-  const otherRoutes = routes.filter((route) => route.id !== driverId && route.litresOnBoard !== null);
-  const plannedIds = new Set(otherRoutes.flatMap((route) => route.orderIds));
-  const unplannedOrders = orders.filter(({ id }) => !plannedIds.has(id));
+  const otherRoutes = demand.routes.filter((route) => route.driverId !== driverId);
 
   return mapGrades((grade) => {
-    const totalLitres = sumGradeLitres(orders, grade);
-    const shareLitres = Math.max(
-      totalLitres / (otherRoutes.length + 1),
-      sumGradeLitres(unplannedOrders, grade),
-    );
+    const totalLitres = demand.litres[grade];
+    const unplannedLitres = totalLitres - sumBy(otherRoutes, (route) => route.litres[grade]);
+    const shareLitres = Math.max(totalLitres / (otherRoutes.length + 1), unplannedLitres);
     const litres =
-      sumGradeLitres(ownJobs, grade) +
-      Math.min(shareLitres, totalLitres * getWorkableFraction(context, orders));
+      sumGradeLitres(ownJobs, grade) + Math.min(shareLitres, totalLitres * demand.workableFraction);
     const roundedLitres = Math.ceil(Math.round(litres * STOCK_MARGIN) / LITRES_STEP) * LITRES_STEP;
     return clamp(roundedLitres, MIN_SUGGESTED_LITRES, MAX_STOCK_LITRES);
   });

@@ -32,6 +32,7 @@ describe('suggestions', () => {
     await placeNewCarOrder(scenario, { requestedLitres: 120 });
     await placeNewCarOrder(scenario, { requestedLitres: 80 });
     await placeNewCarOrder(scenario, { windowStart: parseLocalTime('10:00') + 24 * HOUR_MS });
+    await backend.runSchedule('dispatch');
 
     const [suggestion] = await backend.call(scenario.driver, 'getShiftSuggestions');
 
@@ -46,6 +47,27 @@ describe('suggestions', () => {
     await backend.runSchedule('dispatch');
 
     const [suggestion] = await backend.call(await createSecondDriver(scenario), 'getShiftSuggestions');
+
+    expect(suggestion.litres.premium98).toBe(110);
+  });
+
+  test('count an order once when the last plan assigned it to the driver', async () => {
+    const scenario = await createDispatchScenario(backend);
+    await placeNewCarOrder(scenario, { requestedLitres: 100 });
+    await startShift(scenario);
+    await runDispatchAt(scenario, '09:00');
+
+    const [suggestion] = await backend.call(scenario.driver, 'getShiftSuggestions');
+
+    expect(suggestion.litres.premium98).toBe(110);
+  });
+
+  test('cover later orders when automatic dispatch is off', async () => {
+    const scenario = await createDispatchScenario(backend, { automatic: false });
+    await placeNewCarOrder(scenario, { requestedLitres: 100 });
+    await backend.runSchedule('dispatch');
+
+    const [suggestion] = await backend.call(scenario.driver, 'getShiftSuggestions');
 
     expect(suggestion.litres.premium98).toBe(110);
   });
