@@ -6,7 +6,7 @@ import type { DriverRoute, RouteVisit } from '@/domain/model/dispatch';
 import type { Order } from '@/domain/model/order';
 import { MINUTE_MS } from '@/domain/time';
 
-import { getUtcOffsetMinutes } from '../serviceAreas/windows';
+import { getUtcOffsetMinutes } from '../core/timeZone';
 import type { DriverState } from './driverState';
 import type { DispatchContext } from './horizon';
 import { calculateLegMinutes, type Location } from './travel';

@@ -9,8 +9,8 @@ import type { User } from '@/domain/model/user';
 import { formatTime, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import type { Services } from '../core/services';
+import { getUtcOffsetMinutes } from '../core/timeZone';
 import { readServiceArea } from '../serviceAreas/readAreas';
-import { getUtcOffsetMinutes } from '../serviceAreas/windows';
 import { readAreaDemand, sumGradeLitres } from './demand';
 import { getPlanningHorizon, type DispatchContext } from './horizon';
 import { readOpenJobs } from './queries';

@@ -6,8 +6,8 @@ import { HOUR_MS } from '@/domain/time';
 
 import { getReference, readDocument } from '../core/firestore';
 import type { Services } from '../core/services';
+import { getUtcOffsetMinutes } from '../core/timeZone';
 import { readServiceArea } from '../serviceAreas/readAreas';
-import { getUtcOffsetMinutes } from '../serviceAreas/windows';
 import { updateRoute } from './updateRoute';
 
 export const MAX_SHIFT_HOURS = 16;

@@ -11,8 +11,8 @@ import { getPayableCents } from '@/domain/orders/amounts';
 
 import { getReference } from '../core/firestore';
 import type { Services } from '../core/services';
+import { getUtcOffsetMinutes } from '../core/timeZone';
 import { queueMail } from '../mail/mailQueue';
-import { getUtcOffsetMinutes } from '../serviceAreas/windows';
 
 interface InvoiceSource {
   order: Order;

@@ -1,8 +1,8 @@
-import { tzOffset } from '@date-fns/tz';
-
 import type { Order, OrderFlag, OrderStatus, TimelineEvent } from '@/domain/model/order';
 import { canTransition, isOpenStatus, STATUS_LABELS } from '@/domain/orders/status';
 import { Refusal } from '@/domain/refusal';
+
+import { getUtcOffsetMinutes } from '../core/timeZone';
 
 interface Transition {
   status: OrderStatus;
@@ -19,7 +19,7 @@ export function buildTimelineEvent(
   return {
     status: transition.status,
     at: transition.at,
-    utcOffsetMinutes: tzOffset(order.timezone, new Date(transition.at)),
+    utcOffsetMinutes: getUtcOffsetMinutes(order.timezone, transition.at),
     driverId: order.driverId,
     actionId: transition.actionId ?? null,
   };

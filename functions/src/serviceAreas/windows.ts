@@ -1,4 +1,3 @@
-import { tzOffset } from '@date-fns/tz';
 import type { Firestore } from 'firebase-admin/firestore';
 import map from 'lodash/map';
 import range from 'lodash/range';
@@ -12,6 +11,7 @@ import {
 import { formatHourRange } from '@/domain/openingHours';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toLocalDate } from '@/domain/time';
 
+import { getUtcOffsetMinutes } from '../core/timeZone';
 import { isSoldOut, readBookingCounts } from './bookings';
 
 const WINDOW_MS = WINDOW_HOURS * HOUR_MS;
@@ -20,10 +20,6 @@ const LEAD_TIME_MS = 2 * HOUR_MS;
 const STEP_MS = 30 * MINUTE_MS;
 
 type OpeningHours = Pick<ServiceArea, 'timezone' | 'openingHour' | 'closingHour'>;
-
-export function getUtcOffsetMinutes(timezone: string, timestamp: number): number {
-  return tzOffset(timezone, new Date(timestamp));
-}
 
 /** The area's window that starts at `windowStart`, or null if none does. */
 function getWindowStartingAt(area: OpeningHours, windowStart: number): DeliveryWindow | null {
