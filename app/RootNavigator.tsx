@@ -1,7 +1,7 @@
 import { useContext, useEffect, type ReactElement } from 'react';
 
 import { showToast } from '@/components/ui/primitives';
-import { usePushMessages } from '@/hooks/usePush';
+import { usePushMessages, usePushRevocation } from '@/hooks/usePush';
 import { SessionContext, useSession } from '@/hooks/useSession';
 import { setPendingLink } from '@/store/pendingLink';
 import { useIsUpdateRequired } from '@/store/updateRequired';
@@ -38,6 +38,7 @@ function RoleNavigator(): ReactElement {
 export function RootNavigator(): ReactElement {
   const session = useContext(SessionContext);
   const isUpdateRequired = useIsUpdateRequired();
+  usePushRevocation(session?.userId ?? null);
 
   if (isUpdateRequired) return <UpdateRequiredScreen />;
   if (!session) return <AuthNavigator />;

@@ -1,16 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { PushMessage } from '@/domain/model/user';
+import { revokeStalePushToken, setPushTokenOwner } from '@/lib/pushTokenOwner';
 import { getUserStorageKey } from '@/lib/userStorage';
 
+import { useOnReconnect } from './useConnectivity';
 import { useProfile } from './useProfile';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
 import { useSingleFlightMutation, type Mutation } from './useSingleFlightMutation';
 
 const PUSH_TOKEN_QUERY_KEY = ['pushToken'];
+/** Runs registrations and revocations in series, so that a revocation never invalidates a newer token. */
+const PUSH_MUTATION_SCOPE = { id: 'push' };
 /** Saved in place of a token once the user has declined. */
 const DECLINED = '';
 
@@ -42,13 +46,16 @@ export function usePushStatus(): PushStatus {
 
 /** Turns push on or off for this device. Resolves to whether it is on, which is false after a denial. */
 export function useSetPushEnabled(): Mutation<boolean, boolean> {
-  const { backend, push } = useServices();
+  const services = useServices();
+  const { backend, push } = services;
   const { id: userId, pushTokens } = useProfile();
   const savedToken = usePushToken();
   const client = useQueryClient();
 
   return useSingleFlightMutation({
+    scope: PUSH_MUTATION_SCOPE,
     mutationFn: async (isEnabled) => {
+      if (isEnabled) await setPushTokenOwner(services, userId);
       const registration = isEnabled ? await push?.register() : undefined;
       const token = registration?.status === 'granted' ? registration.token : DECLINED;
 
@@ -75,4 +82,16 @@ export function usePushMessages(onMessage: (message: PushMessage) => void): void
     renewRegistration();
     return push?.onMessage((message) => handleMessage(message));
   }, [isEnabled, push]);
+}
+
+/** Revokes the token of any account but `userId`, which is null while signed out. Retries on reconnection. */
+export function usePushRevocation(userId: string | null): void {
+  const services = useServices();
+  const { mutate: revokeToken } = useMutation({
+    scope: PUSH_MUTATION_SCOPE,
+    mutationFn: () => revokeStalePushToken(services, userId),
+  });
+
+  useEffect(() => revokeToken(), [revokeToken, userId]);
+  useOnReconnect(revokeToken);
 }

@@ -11,7 +11,7 @@ export function useSignOut(): Mutation {
   const token = usePushToken();
   return useSingleFlightMutation({
     mutationFn: async () => {
-      // Best effort, because signing out must also work offline.
+      // Best effort, because signing out must also work offline. `usePushRevocation` covers a failure.
       if (token)
         await call('unregisterPushToken', { token }, { timeoutMs: UNREGISTER_TIMEOUT_MS }).catch(noop);
       await auth.signOut();

@@ -60,6 +60,11 @@ export function createLocalPush({ auth, database }: Backend): Push {
       return { status: 'granted', token };
     },
 
+    async unregister(): Promise<void> {
+      // A saved token also records the permission, so it is replaced instead of removed.
+      if (await AsyncStorage.getItem(TOKEN_KEY)) await AsyncStorage.setItem(TOKEN_KEY, randomUUID());
+    },
+
     onMessage(handler: (message: PushMessage) => void): Unsubscribe {
       let stopListener: Unsubscribe | undefined;
       const unsubscribeFromAuth = auth.onUserChange((user) => {

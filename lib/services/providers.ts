@@ -21,6 +21,8 @@ export type PushRegistration = { status: 'granted'; token: string } | { status: 
 export interface Push {
   /** Prompts for permission if it has not been granted. */
   register(): Promise<PushRegistration>;
+  /** Invalidates this device's token, so that nothing sent to it arrives. Rejects if it could not. */
+  unregister(): Promise<void>;
   /** Receives the messages that arrive while the app is open. Returns an unsubscribe function. */
   onMessage(handler: (message: PushMessage) => void): () => void;
 }

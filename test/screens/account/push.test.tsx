@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { PushOffer } from '@/app/account/PushOffer';
 import { pressControl } from '@/test/support/interactions';
-import { renderApp } from '@/test/support/renderApp';
+import { buildUser, renderApp } from '@/test/support/renderApp';
 
 const notification = {
   id: 'notification-1',
@@ -16,14 +16,18 @@ const notification = {
 const GRANTED = { status: 'granted', token: 'device-token' };
 
 function createPush(registration) {
-  return { register: jest.fn(async () => registration), onMessage: jest.fn(() => () => {}) };
+  return {
+    register: jest.fn(async () => registration),
+    unregister: jest.fn(async () => {}),
+    onMessage: jest.fn(() => () => {}),
+  };
 }
 
 async function turnOnPush(push) {
   const operations = { registerPushToken: jest.fn(), unregisterPushToken: jest.fn() };
-  const { backend } = await renderApp({ path: 'notifications', operations, services: { push } });
+  const app = await renderApp({ path: 'notifications', operations, services: { push } });
   fireEvent(await screen.findByLabelText('Push notifications'), 'valueChange', true);
-  return { backend, operations };
+  return { ...app, operations };
 }
 
 test('with notifications denied, a status change shows inside the app only', async () => {
@@ -67,4 +71,55 @@ test('declining the offer hides it without prompting for permission', async () =
 
   await waitFor(() => expect(screen.queryByText('Turn on notifications')).not.toBeOnTheScreen());
   expect(push.register).not.toHaveBeenCalled();
+});
+
+describe('the device’s token', () => {
+  let push;
+  let app;
+
+  beforeEach(async () => {
+    push = createPush(GRANTED);
+    app = await turnOnPush(push);
+    await screen.findByText('Updates are sent to this phone.');
+  });
+
+  async function signOutOffline() {
+    push.unregister.mockRejectedValueOnce(new Error('Network request failed'));
+    await act(async () => app.backend.setReachable(false));
+    await act(() => app.backend.auth.signOut());
+    await waitFor(() => expect(push.unregister).toHaveBeenCalledTimes(1));
+  }
+
+  test('is revoked when the session ends', async () => {
+    await act(() => app.backend.auth.signOut());
+
+    await waitFor(() => expect(push.unregister).toHaveBeenCalledTimes(1));
+  });
+
+  test('is revoked on reconnection after an offline sign-out', async () => {
+    await signOutOffline();
+
+    app.backend.setReachable(true);
+
+    await waitFor(() => expect(push.unregister).toHaveBeenCalledTimes(2));
+  });
+
+  test('is revoked at the next user’s launch after an offline sign-out', async () => {
+    await signOutOffline();
+    app.unmount();
+
+    await renderApp({ user: buildUser({ id: 'user-2' }), services: { push } });
+
+    await screen.findByText('No cars yet');
+    expect(push.unregister).toHaveBeenCalledTimes(2);
+  });
+
+  test('is kept at its owner’s next launch', async () => {
+    app.unmount();
+
+    await renderApp({ operations: app.operations, services: { push } });
+
+    await screen.findByText('No cars yet');
+    expect(push.unregister).not.toHaveBeenCalled();
+  });
 });
