@@ -1,7 +1,14 @@
-import { useFormik, type FormikContextType, type FormikValues } from 'formik';
+import {
+  useFormik,
+  validateYupSchema,
+  yupToFormErrors,
+  type FormikContextType,
+  type FormikValues,
+} from 'formik';
 import type { AnyObjectSchema, InferType } from 'yup';
 
 import { getErrorMessage, isRefusal } from '@/lib/errors';
+import { getServerTime } from '@/store/clockOffset';
 
 interface FormOptions<Values, Schema extends AnyObjectSchema> {
   schema: Schema;
@@ -24,7 +31,9 @@ export function useForm<Values extends FormikValues, Schema extends AnyObjectSch
 }: FormOptions<Values, Schema>): Form<Values> {
   const formik = useFormik<Values>({
     initialValues,
-    validationSchema: schema,
+    // Unlike `validationSchema`, this can pass the same context as the server does.
+    validate: (values) =>
+      validateYupSchema(values, schema, false, { now: getServerTime() }).then(() => ({}), yupToFormErrors),
     // Validating on blur would erase a refusal before the user has changed anything.
     validateOnBlur: false,
     onSubmit: async (values, { resetForm, setFieldError, setStatus }) => {

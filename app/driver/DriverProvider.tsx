@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { EmptyState, Screen, showToast, SkeletonList } from '@/components/ui/primitives';
 import { summarizeNotices, type JobNotice } from '@/domain/jobs/jobLog';
 import { DriverStoresContext, useDriverStoresState } from '@/hooks/driver/useDriverStores';
-import { ClockSkewContext, useHeartbeat } from '@/hooks/driver/useHeartbeat';
+import { useHeartbeat } from '@/hooks/driver/useHeartbeat';
 import { useJobLogSync } from '@/hooks/driver/useJobNotices';
 import { JobsContext, useJobsState } from '@/hooks/driver/useJobs';
 import { useStorageCleanup } from '@/hooks/driver/useStorageCleanup';
@@ -19,12 +19,8 @@ function JobsProvider({ children }: { children: ReactNode }): ReactElement {
   const jobs = useJobsState();
   useJobLogSync(jobs.serverJobs, announceNotices);
   useStorageCleanup(jobs.serverJobs);
-  const { hasClockSkew } = useHeartbeat(jobs.serverJobs);
-  return (
-    <JobsContext value={jobs}>
-      <ClockSkewContext value={hasClockSkew}>{children}</ClockSkewContext>
-    </JobsContext>
-  );
+  useHeartbeat(jobs.serverJobs);
+  return <JobsContext value={jobs}>{children}</JobsContext>;
 }
 
 /** Mounts `children` once the outbox has loaded. Before that, a finished job would show as open. */

@@ -3,7 +3,7 @@ import * as yup from 'yup';
 
 import { APP_VERSION_PATTERN, isVersionBelow } from '../appVersion';
 import { emailField, reasonField, requiredText, stringField } from '../schemas/fields';
-import { NO_INPUT, NO_RESULT, type OperationTable } from './operation';
+import { declareResult, NO_INPUT, NO_RESULT, type OperationTable } from './operation';
 
 const ABN_WEIGHTS = [10, 1, 3, 5, 7, 9, 11, 13, 15, 17, 19];
 const ABN_MODULUS = 89;
@@ -54,7 +54,7 @@ const versionField = stringField((text) => text.trim().replace(/^v/i, ''))
 
 export const settingsOperations = {
   /** The app's reachability probe. */
-  ping: { access: 'anyone', input: NO_INPUT, result: NO_RESULT },
+  ping: { access: 'anyone', input: NO_INPUT, result: declareResult<{ serverTime: number }>() },
   /** `minimumAppVersion` cannot exceed `callerAppVersion`, so that the caller can always undo the change. */
   saveBusinessSettings: {
     access: 'admin',

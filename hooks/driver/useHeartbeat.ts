@@ -1,5 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { createContext } from 'react';
+import { useQuery } from '@tanstack/react-query';
 
 import { isOpenJob, type DriverJob } from '@/domain/jobs/driverJob';
 import type { Coordinates } from '@/domain/model/carPark';
@@ -7,16 +6,13 @@ import { MINUTE_MS } from '@/domain/time';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useServices } from '@/hooks/useServices';
 import type { LocationService } from '@/lib/services/device';
+import { recordServerTime } from '@/store/clockOffset';
 
 import { useShift } from './useShift';
 
 const HEARTBEAT_INTERVAL_MS = 2 * MINUTE_MS;
 /** A draining outbox changes many statuses in quick succession, and one heartbeat covers them all. */
 const STATUS_DEBOUNCE_MS = 1_500;
-const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
-
-/** True while the device clock disagrees with the server's. */
-export const ClockSkewContext = createContext(false);
 
 /** Never prompts for permission. */
 async function getPermittedPosition(location: LocationService): Promise<Coordinates | null> {
@@ -30,7 +26,7 @@ async function getPermittedPosition(location: LocationService): Promise<Coordina
  * is. The server then updates customers' arrival times, so besides its interval the heartbeat runs when a job
  * arrives or changes status.
  */
-export function useHeartbeat(jobs: DriverJob[] | undefined): { hasClockSkew: boolean } {
+export function useHeartbeat(jobs: DriverJob[] | undefined): void {
   const { backend, location } = useServices();
   const isOnShift = Boolean(useShift().data);
   const openJobs = (jobs ?? []).filter(isOpenJob);
@@ -39,18 +35,17 @@ export function useHeartbeat(jobs: DriverJob[] | undefined): { hasClockSkew: boo
   const statusKey = (jobs ?? []).map(({ id, status }) => `${id}:${status}`).join();
   const debouncedStatusKey = useDebouncedValue(statusKey, STATUS_DEBOUNCE_MS);
 
-  const { data: hasClockSkew = false } = useQuery({
+  useQuery({
     queryKey: ['heartbeat', isOnShift, debouncedStatusKey],
     queryFn: async () => {
       const position = isOnShift ? await getPermittedPosition(location) : null;
       const sentAt = Date.now();
       const { serverTime } = await backend.call('sendHeartbeat', { position, acknowledgedOrderIds });
-      return serverTime < sentAt - MAX_CLOCK_SKEW_MS || serverTime > Date.now() + MAX_CLOCK_SKEW_MS;
+      recordServerTime(serverTime, sentAt);
+      return serverTime;
     },
     enabled: jobs !== undefined,
     refetchInterval: HEARTBEAT_INTERVAL_MS,
-    placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  return { hasClockSkew };
 }

@@ -9,6 +9,7 @@ import type { Job } from '@/domain/model/job';
 import { useLiveDocument, useLiveList, usePagedLiveList, type PagedList } from '@/hooks/useLiveQuery';
 import { useSession } from '@/hooks/useSession';
 import type { ListQuery } from '@/lib/backend/types';
+import { useClockOffsetMs } from '@/store/clockOffset';
 
 import { useDriverStores } from './useDriverStores';
 import { useOutboxContents } from './useOutbox';
@@ -63,7 +64,12 @@ export function useJobsState(): JobsQuery {
   const open = useLiveList(getOpenJobsQuery(userId));
   const finished = useLiveList({ ...getFinishedJobsQuery(userId), limit: FINISHED_PAGE_SIZE });
   const log = useStore(useDriverStores().jobLog);
-  const { entries } = useOutboxContents();
+  const offsetMs = useClockOffsetMs();
+  // For display only, so that an unsent fill counts towards the right day. The outbox sends the device's time.
+  const entries = useOutboxContents().entries.map((entry) => ({
+    ...entry,
+    occurredAt: entry.occurredAt + offsetMs,
+  }));
   const serverJobs = useMemo(
     () => open.data && finished.data && mergeServerJobs(open.data, finished.data, log),
     [open.data, finished.data, log],

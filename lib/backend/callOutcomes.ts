@@ -2,15 +2,19 @@ import { onlineManager } from '@tanstack/react-query';
 import noop from 'lodash/noop';
 
 import { isRefusal, UnreachableError } from '@/lib/errors';
+import { recordServerTime } from '@/store/clockOffset';
 import { useIsUpdateRequired } from '@/store/updateRequired';
 
 import type { Backend, CallOperation } from './types';
 
 const PROBE_TIMEOUT_MS = 10_000;
 
-/** The result is not needed, because a tracked `call` records its own outcome. */
+/** Measures the clock offset. A failure needs no handling, because a tracked `call` records its own outcome. */
 export function probeServer(call: CallOperation): void {
-  call('ping', {}, { timeoutMs: PROBE_TIMEOUT_MS }).catch(noop);
+  const sentAt = Date.now();
+  call('ping', {}, { timeoutMs: PROBE_TIMEOUT_MS })
+    .then(({ serverTime }) => recordServerTime(serverTime, sentAt))
+    .catch(noop);
 }
 
 /** Wraps `backend` so that every call updates the online state, the version check and the session. */

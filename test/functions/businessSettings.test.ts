@@ -27,7 +27,7 @@ function saveSettings(overrides = {}) {
 }
 
 test('ping answers without an account', async () => {
-  await expect(backend.call(null, 'ping')).resolves.toBeFalsy();
+  await expect(backend.call(null, 'ping')).resolves.toEqual({ serverTime: expect.any(Number) });
 });
 
 test('the public document holds the settings and not the reason', async () => {

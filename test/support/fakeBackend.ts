@@ -46,7 +46,7 @@ export function createFakeBackend({
   operations = {},
 }: FakeBackendOptions) {
   const collections = { ...documents, users: [...(user ? [user] : []), ...(documents.users ?? [])] };
-  const handlers = { ping: () => undefined, ...operations };
+  const handlers = { ping: () => ({ serverTime: Date.now() }), ...operations };
   const snapshotEmitters = new Set<() => void>();
   const userEmitters = new Set<() => void>();
   const disconnectListeners = new Set<() => void>();

@@ -10,6 +10,7 @@ import { RootNavigator } from '@/app/RootNavigator';
 import type { User } from '@/domain/model/user';
 import { deviceServices } from '@/lib/device';
 import type { AppServices } from '@/lib/services';
+import { recordServerTime } from '@/store/clockOffset';
 import { usePasswordOffer } from '@/store/passwordOffer';
 import { setPendingLink } from '@/store/pendingLink';
 import { useIsUpdateRequired } from '@/store/updateRequired';
@@ -18,6 +19,7 @@ import { createFakeBackend, type FakeBackendOptions } from './fakeBackend';
 
 afterEach(async () => {
   cleanup();
+  recordServerTime(Date.now(), Date.now());
   await AsyncStorage.clear();
   onlineManager.setOnline(true);
   useIsUpdateRequired.setState(false);

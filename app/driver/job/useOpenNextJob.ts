@@ -1,6 +1,7 @@
 import type { DriverJob } from '@/domain/jobs/driverJob';
 import { findNextJob } from '@/domain/jobs/stops';
 import { useJobs } from '@/hooks/driver/useJobs';
+import { getServerTime } from '@/store/clockOffset';
 
 import { useDriverNavigation } from '../routes';
 
@@ -10,7 +11,7 @@ export function useOpenNextJob(job: DriverJob): () => void {
   const jobs = useJobs().data ?? [];
 
   return function openNextJob(): void {
-    const nextJob = findNextJob(jobs, job, Date.now());
+    const nextJob = findNextJob(jobs, job, getServerTime());
     const currentCarParkId = job.status === 'arrived' ? job.carParkId : undefined;
     if (nextJob) navigation.popTo('Job', { jobId: nextJob.id, currentCarParkId });
     else navigation.popTo('Tabs', { screen: 'Jobs' });

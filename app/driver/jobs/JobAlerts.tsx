@@ -1,18 +1,20 @@
-import { useContext, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/primitives';
 import { summarizeNotices } from '@/domain/jobs/jobLog';
+import { MINUTE_MS } from '@/domain/time';
 import { useUnconfirmedFills } from '@/hooks/driver/useCompletionForm';
-import { ClockSkewContext } from '@/hooks/driver/useHeartbeat';
 import { useJobNotices } from '@/hooks/driver/useJobNotices';
+import { useClockOffsetMs } from '@/store/clockOffset';
 
 import { useDriverNavigation } from '../routes';
 
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const REMOVED_JOB_HINT = 'Already pumped? Open the job in History to record the litres.';
 
 export function JobAlerts(): ReactElement {
   const navigation = useDriverNavigation();
-  const hasClockSkew = useContext(ClockSkewContext);
+  const hasClockSkew = Math.abs(useClockOffsetMs()) > MAX_CLOCK_SKEW_MS;
   const unconfirmedFills = useUnconfirmedFills();
   const { notices, dismissNotices } = useJobNotices();
   const hasRemovedJob = notices.some(({ type }) => type === 'removed');

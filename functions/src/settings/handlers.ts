@@ -4,6 +4,6 @@ import type { Handlers } from '../core/handler';
 import { saveBusinessSettings } from './saveBusinessSettings';
 
 export const settingsHandlers: Handlers<keyof typeof settingsOperations> = {
-  ping: () => Promise.resolve(),
+  ping: ({ clock }) => Promise.resolve({ serverTime: clock.now() }),
   saveBusinessSettings,
 };

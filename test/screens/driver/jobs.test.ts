@@ -50,6 +50,20 @@ test('a wrong device clock is pointed out', async () => {
   expect(await screen.findByText('This phone’s clock is wrong')).toBeOnTheScreen();
 });
 
+test('a device clock that is a day ahead does not make a job overdue', async () => {
+  const job = buildCurrentJob();
+  jest.setSystemTime(Date.now() + DAY_MS);
+  const getTime = () => ({ serverTime: Date.now() - DAY_MS });
+
+  await renderDriverApp({
+    jobs: [job],
+    path: `jobs/${job.id}`,
+    operations: { ping: getTime, sendHeartbeat: getTime },
+  });
+
+  expect(await screen.findByText(`Today, ${job.windowLabel}`)).toBeOnTheScreen();
+});
+
 test('History shows a day’s totals only once the whole day has loaded', async () => {
   const buildDeliveries = (count, finishedAt) =>
     range(count).map((index) =>
