@@ -17,6 +17,7 @@ import { monitorConnectivity } from '@/lib/connectivity';
 import { recordIncomingLinks } from '@/lib/links';
 import { createQueryClient } from '@/lib/queryClient';
 import type { AppServices } from '@/lib/services';
+import { useAppearanceStore } from '@/store/appearance';
 import { setPendingLink } from '@/store/pendingLink';
 
 import { ErrorBoundary } from './ErrorBoundary';
@@ -36,10 +37,14 @@ export function AppProviders({ services: baseServices, children }: AppProvidersP
   const session = useSessionState(services);
   const isOnline = useIsOnline();
   const { isDark } = useTheme();
+  const appearance = useAppearanceStore((state) => state.appearance);
   const isReady = session !== undefined && (areFontsLoaded || fontError !== null);
 
   useEffect(() => monitorConnectivity(services.backend), [services]);
   useEffect(() => recordIncomingLinks(), []);
+  useEffect(() => {
+    services.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [services, appearance]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);

@@ -26,5 +26,9 @@ export const browserRuntime: Runtime = {
     location: deviceLocation,
     photos: browserPhotos,
     files: browserFiles,
+    // react-native-web has no `Appearance.setColorScheme`.
+    setColorScheme: (scheme) => {
+      document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
+    },
   },
 };

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Appearance } from 'react-native';
 
 import type { DeviceServices } from '@/lib/services';
 
@@ -13,4 +14,5 @@ export const deviceServices: DeviceServices = {
   location: deviceLocation,
   photos: devicePhotos,
   files: deviceFiles,
+  setColorScheme: (scheme) => Appearance.setColorScheme(scheme),
 };

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { ColorSchemeName } from 'react-native';
 
 import type { Backend } from '@/lib/backend/types';
 
@@ -13,6 +14,8 @@ export interface DeviceServices {
   location: LocationService;
   photos: PhotoService;
   files: FileService;
+  /** Themes what the system draws, such as dialogs, keyboards and pickers. */
+  setColorScheme: (scheme: ColorSchemeName) => void;
 }
 
 /** Each is null when the build has no provider, and its feature then says that it is unavailable. */
