@@ -2,12 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 
 import type { Notification } from '@/domain/model/user';
 
-import { usePagedLiveList, type PagedList } from './useLiveQuery';
+import { useLiveList, usePagedLiveList, type PagedList } from './useLiveQuery';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
 import type { Mutation } from './useSingleFlightMutation';
 
 const PAGE_SIZE = 20;
+/** A badge shows any higher count as "99+" too. */
+const MAX_UNREAD_COUNT = 100;
 
 export function useNotifications(): PagedList<Notification> {
   const { userId } = useSession();
@@ -17,9 +19,22 @@ export function useNotifications(): PagedList<Notification> {
   );
 }
 
-/** Counts within the inbox's first page, so that it shares that listener and its cost stays constant. */
+/** Empty while loading. */
+export function useUnreadNotifications(limit?: number): Notification[] {
+  const { userId } = useSession();
+  const { data = [] } = useLiveList({
+    collection: 'notifications',
+    where: [
+      ['userId', '==', userId],
+      ['read', '==', false],
+    ],
+    limit,
+  });
+  return data;
+}
+
 export function useUnreadCount(): number {
-  return useNotifications().data?.filter((notification) => !notification.read).length ?? 0;
+  return useUnreadNotifications(MAX_UNREAD_COUNT).length;
 }
 
 export function useMarkAsRead(): Mutation<Notification[]> {

@@ -5,7 +5,7 @@ import { NotificationCard } from '@/components/ui/account/NotificationCard';
 import { ErrorBanner, IconButton, ListScreen } from '@/components/ui/primitives';
 import type { Notification } from '@/domain/model/user';
 import { useIsOnline } from '@/hooks/useConnectivity';
-import { useMarkAsRead, useNotifications } from '@/hooks/useNotifications';
+import { useMarkAsRead, useNotifications, useUnreadNotifications } from '@/hooks/useNotifications';
 import { useNow } from '@/hooks/useNow';
 
 import { PushSetting } from './PushSetting';
@@ -16,7 +16,7 @@ export function NotificationsScreen(): ReactElement {
   const { mutate: markAsRead, error } = useMarkAsRead();
   const isOnline = useIsOnline();
   const now = useNow();
-  const unreadNotifications = notifications.data?.filter(({ read }) => !read) ?? [];
+  const unreadNotifications = useUnreadNotifications();
 
   function openNotification(notification: Notification): void {
     if (!notification.read && isOnline) markAsRead([notification]);

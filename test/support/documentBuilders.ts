@@ -4,7 +4,7 @@ import type { CarParkSummary } from '@/domain/model/carPark';
 import type { Order } from '@/domain/model/order';
 import type { PriceQuote } from '@/domain/model/price';
 import type { WindowOption } from '@/domain/model/serviceArea';
-import type { Card } from '@/domain/model/user';
+import type { Card, Notification } from '@/domain/model/user';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 /** 10 am in Sydney. */
@@ -192,4 +192,17 @@ export function buildDeliveredOrder({ payment, ...overrides }: OrderOverrides = 
     },
     ...overrides,
   });
+}
+
+export function buildNotification(overrides: Partial<Notification> = {}): Notification {
+  return {
+    id: 'notification-1',
+    userId: 'user-1',
+    title: 'Sam is on the way',
+    body: 'Please leave the fuel flap unlocked.',
+    orderId: null,
+    read: false,
+    createdAt: PLACED_AT,
+    ...overrides,
+  };
 }

@@ -1,18 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { PushOffer } from '@/app/account/PushOffer';
+import { buildNotification } from '@/test/support/documentBuilders';
 import { pressControl } from '@/test/support/interactions';
 import { buildUser, renderApp } from '@/test/support/renderApp';
 
-const notification = {
-  id: 'notification-1',
-  userId: 'user-1',
-  title: 'Sam is on the way',
-  body: 'Please leave the fuel flap unlocked.',
-  orderId: null,
-  read: false,
-  createdAt: Date.UTC(2027, 0, 8),
-};
+const notification = buildNotification();
 const GRANTED = { status: 'granted', token: 'device-token' };
 
 function createPush(registration) {
