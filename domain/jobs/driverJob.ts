@@ -1,20 +1,22 @@
 import groupBy from 'lodash/groupBy';
 
-import type { Job } from '../model/job';
+import type { Conflict, Job } from '../model/job';
 import type { OrderStatus } from '../model/order';
 import { isOpenStatus } from '../orders/status';
-import { isPending, type OutboxEntry } from './outboxEntry';
+import { getConflictStatus, isPending, type OutboxEntry } from './outboxEntry';
 
 /** A job as the driver sees it: the server's document with the outbox applied. */
 export interface DriverJob extends Job {
   /** The job was given to another driver. Its `status` is then `cancelled`, unless litres were recorded. */
   isWithdrawn: boolean;
-  /** Whether the server has `status` yet. `conflict` is a delivery that an admin has to decide on. */
-  syncState: 'synced' | 'pending' | 'conflict';
+  /** Whether the server has received the action that set `status`. */
+  syncState: 'synced' | 'pending';
+  /** Set if the server stored the delivery as a conflict instead of applying it. */
+  conflictStatus: Conflict['status'] | null;
 }
 
 export function toDriverJob(job: Job): DriverJob {
-  return { ...job, isWithdrawn: false, syncState: 'synced' };
+  return { ...job, isWithdrawn: false, syncState: 'synced', conflictStatus: null };
 }
 
 export function toWithdrawnJob(job: Job): DriverJob {
@@ -50,23 +52,28 @@ function getJobChanges(job: Job, entry: OutboxEntry): Partial<Job> | null {
   }
 }
 
-const SYNC_STATES = {
-  pending: 'pending',
-  sent: 'synced',
-  conflict: 'conflict',
-  conflictSeen: 'conflict',
-} as const;
-
-function applyEntry(job: DriverJob, entry: OutboxEntry): DriverJob {
+function applyEntry(job: DriverJob, entry: OutboxEntry, conflicts: Conflict[]): DriverJob {
   if (entry.state === 'refused') return job;
   const changes = getJobChanges(job, entry);
-  return changes ? { ...job, ...changes, syncState: SYNC_STATES[entry.state] } : job;
+  if (!changes) return job;
+  return {
+    ...job,
+    ...changes,
+    syncState: isPending(entry) ? 'pending' : 'synced',
+    conflictStatus: getConflictStatus(entry, conflicts),
+  };
 }
 
 /** `entries` must be in sequence order. */
-export function applyOutbox(serverJobs: DriverJob[], entries: OutboxEntry[]): DriverJob[] {
+export function applyOutbox(
+  serverJobs: DriverJob[],
+  entries: OutboxEntry[],
+  conflicts: Conflict[] = [],
+): DriverJob[] {
   const entriesByJobId = groupBy(entries, 'jobId');
-  return serverJobs.map((job) => (entriesByJobId[job.id] ?? []).reduce(applyEntry, job));
+  return serverJobs.map((job) =>
+    (entriesByJobId[job.id] ?? []).reduce((result, entry) => applyEntry(result, entry, conflicts), job),
+  );
 }
 
 /** The entries that the server has answered and that no longer affect what the driver sees. */

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
-import type { Job } from '../model/job';
+import type { Conflict, Job } from '../model/job';
 import type { FailureType } from '../model/order';
 
 export interface PumpReading {
@@ -65,6 +65,16 @@ export function isPending(entry: OutboxEntry): boolean {
 
 export function isPhotoUpload(entry: OutboxEntry): boolean {
   return entry.action.type === 'photo';
+}
+
+export function isConflict(entry: OutboxEntry): boolean {
+  return entry.state === 'conflict' || entry.state === 'conflictSeen';
+}
+
+/** Null unless `entry` is a conflict. One that is not among `conflicts` yet counts as open. */
+export function getConflictStatus(entry: OutboxEntry, conflicts: Conflict[]): Conflict['status'] | null {
+  if (!isConflict(entry)) return null;
+  return conflicts.find(({ actionId }) => actionId === entry.id)?.status ?? 'open';
 }
 
 function needsAttention(entry: OutboxEntry): boolean {

@@ -11,6 +11,7 @@ import { useSession } from '@/hooks/useSession';
 import type { ListQuery } from '@/lib/backend/types';
 import { useClockOffsetMs } from '@/store/clockOffset';
 
+import { useConflicts } from './useConflicts';
 import { useDriverStores } from './useDriverStores';
 import { useOutboxContents } from './useOutbox';
 
@@ -64,6 +65,7 @@ export function useJobsState(): JobsQuery {
   const open = useLiveList(getOpenJobsQuery(userId));
   const finished = useLiveList({ ...getFinishedJobsQuery(userId), limit: FINISHED_PAGE_SIZE });
   const log = useStore(useDriverStores().jobLog);
+  const conflicts = useConflicts();
   const offsetMs = useClockOffsetMs();
   // For display only, so that an unsent fill counts towards the right day. The outbox sends the device's time.
   const entries = useOutboxContents().entries.map((entry) => ({
@@ -76,7 +78,7 @@ export function useJobsState(): JobsQuery {
   );
 
   return {
-    data: serverJobs && applyOutbox(serverJobs, entries),
+    data: serverJobs && applyOutbox(serverJobs, entries, conflicts),
     serverJobs,
     error: open.error ?? finished.error,
     refetch: () => void Promise.all([open.refetch(), finished.refetch()]),

@@ -15,7 +15,7 @@ export function JobOutcome({ job, now }: { job: DriverJob; now: number }): React
   const { entries } = useOutboxContents();
   const completion = entries.findLast(({ jobId, action }) => jobId === job.id && action.type === 'complete');
 
-  if (job.syncState === 'conflict' && completion)
+  if (job.conflictStatus && completion)
     return <ProblemCard problem={{ mainEntry: completion, entries: [completion] }} now={now} />;
   if (job.status === 'delivered') {
     const title = `${formatAmount(job)} pumped`;

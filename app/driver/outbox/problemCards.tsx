@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { OutboxEntryRow } from '@/components/ui/driver';
+import { CONFLICT_DISPLAY, OutboxEntryRow } from '@/components/ui/driver';
 import {
   Banner,
   Button,
@@ -11,7 +11,9 @@ import {
   Stack,
   Text,
 } from '@/components/ui/primitives';
-import type { OutboxProblem } from '@/domain/jobs/outboxEntry';
+import { getConflictStatus, type OutboxProblem } from '@/domain/jobs/outboxEntry';
+import type { Conflict } from '@/domain/model/job';
+import { useConflicts } from '@/hooks/driver/useConflicts';
 import { useDriverStores } from '@/hooks/driver/useDriverStores';
 import { useServices } from '@/hooks/useServices';
 import { useSingleFlightMutation } from '@/hooks/useSingleFlightMutation';
@@ -54,44 +56,59 @@ function RemoveButton({ entryIds, needsConfirmation }: RemoveButtonProps): React
   );
 }
 
-export function ProblemCard({ problem, now }: { problem: OutboxProblem; now: number }): ReactElement {
-  const { outbox } = useDriverStores();
-  const { jobId, state, message, action } = problem.mainEntry;
-  const isRefused = state === 'refused';
-  const tone = isRefused ? 'error' : 'warning';
-  const dismissal = useSingleFlightMutation({ mutationFn: () => outbox.dismissConflict(problem) });
+interface ProblemCardProps {
+  problem: OutboxProblem;
+  now: number;
+}
 
+function RefusalCard({ problem, now }: ProblemCardProps): ReactElement {
+  const { outbox } = useDriverStores();
+  const { jobId, message, action } = problem.mainEntry;
   return (
     <Card gap="none">
-      <Banner
-        tone={tone}
-        title={isRefused ? 'Not accepted' : 'Sent for review'}
-        message={message ?? undefined}
-      />
+      <Banner tone="error" title="Not accepted" message={message ?? undefined} />
+      {problem.entries.map((entry) => (
+        <OutboxEntryRow key={entry.id} entry={entry} tone="error" now={now} />
+      ))}
+      <Row justify="flex-end" wrap>
+        <RemoveButton
+          entryIds={problem.entries.map(({ id }) => id)}
+          needsConfirmation={action.type === 'complete'}
+        />
+        <Button label="Try again" variant="secondary" onPress={() => void outbox.retryRefused(jobId)} />
+      </Row>
+    </Card>
+  );
+}
+
+function ConflictCard({
+  problem,
+  status,
+  now,
+}: ProblemCardProps & { status: Conflict['status'] }): ReactElement {
+  const { outbox } = useDriverStores();
+  const { state, message } = problem.mainEntry;
+  const { label, tone, explanation } = CONFLICT_DISPLAY[status];
+  const dismissal = useSingleFlightMutation({ mutationFn: () => outbox.dismissConflict(problem) });
+  return (
+    <Card gap="none">
+      <Banner tone={tone} title={label} message={message ? `${message} ${explanation}` : explanation} />
       {problem.entries.map((entry) => (
         <OutboxEntryRow key={entry.id} entry={entry} tone={tone} now={now} />
       ))}
-      {isRefused ? (
-        <Row justify="flex-end" wrap>
-          <RemoveButton
-            entryIds={problem.entries.map(({ id }) => id)}
-            needsConfirmation={action.type === 'complete'}
-          />
-          <Button label="Try again" variant="secondary" onPress={() => void outbox.retryRefused(jobId)} />
-        </Row>
-      ) : (
-        <Stack>
-          <Text variant="small" color="muted">
-            Dispatch has your litres and decides what the customer pays.
-          </Text>
-          <ErrorBanner error={dismissal.error} />
-          {state === 'conflict' && (
-            <Button label="Got it" variant="secondary" onPress={() => dismissal.mutate()} />
-          )}
-        </Stack>
-      )}
+      <Stack>
+        <ErrorBanner error={dismissal.error} />
+        {state === 'conflict' && (
+          <Button label="Got it" variant="secondary" onPress={() => dismissal.mutate()} />
+        )}
+      </Stack>
     </Card>
   );
+}
+
+export function ProblemCard(props: ProblemCardProps): ReactElement {
+  const conflictStatus = getConflictStatus(props.problem.mainEntry, useConflicts());
+  return conflictStatus ? <ConflictCard {...props} status={conflictStatus} /> : <RefusalCard {...props} />;
 }
 
 export function UnreadableEntryCard({ entry }: { entry: UnreadableEntry }): ReactElement {

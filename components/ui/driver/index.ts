@@ -1,4 +1,5 @@
 export { CarIdentity } from './CarIdentity';
+export { CONFLICT_DISPLAY } from './conflictDisplay';
 export { GradeTotals } from './GradeTotals';
 export { JobLocation } from './JobLocation';
 export { JobRow } from './JobRow';

@@ -32,7 +32,7 @@ describe('applyOutbox', () => {
 
   test('litres recorded for a withdrawn job count as a delivery in conflict', () => {
     expect(applyOutbox([toWithdrawnJob(buildJob())], [buildEntry({ state: 'conflict' })])).toMatchObject([
-      { status: 'delivered', deliveredLitres: 38.5, syncState: 'conflict' },
+      { status: 'delivered', deliveredLitres: 38.5, conflictStatus: 'open' },
     ]);
   });
 
