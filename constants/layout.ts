@@ -15,3 +15,6 @@ export const sizes = {
   wideContentMaxWidth: 1200,
   wideLayoutMinWidth: 900,
 } as const;
+
+/** A higher count is shown as "9+". */
+export const MAX_BADGE_COUNT = 9;

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { MAX_BADGE_COUNT } from '@/constants/layout';
 import type { Notification } from '@/domain/model/user';
 
 import { useLiveList, usePagedLiveList, type PagedList } from './useLiveQuery';
@@ -8,8 +9,6 @@ import { useSession } from './useSession';
 import type { Mutation } from './useSingleFlightMutation';
 
 const PAGE_SIZE = 20;
-/** A badge shows any higher count as "99+" too. */
-const MAX_UNREAD_COUNT = 100;
 
 export function useNotifications(): PagedList<Notification> {
   const { userId } = useSession();
@@ -33,8 +32,9 @@ export function useUnreadNotifications(limit?: number): Notification[] {
   return data;
 }
 
+/** Reads only as many documents as a badge can distinguish. */
 export function useUnreadCount(): number {
-  return useUnreadNotifications(MAX_UNREAD_COUNT).length;
+  return useUnreadNotifications(MAX_BADGE_COUNT + 1).length;
 }
 
 export function useMarkAsRead(): Mutation<Notification[]> {

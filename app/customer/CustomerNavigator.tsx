@@ -7,6 +7,7 @@ import { CustomerProfileScreen } from '@/app/account/CustomerProfileScreen';
 import { LinkedNavigationContainer } from '@/app/LinkedNavigationContainer';
 import { createTabOptions, renderTabBar } from '@/components/ui/navigation';
 import { useAutomaticPurchaseRestore } from '@/hooks/useCredits';
+import { useNotifications } from '@/hooks/useNotifications';
 import { useOrderHistory } from '@/hooks/useOrders';
 import { useOrderDraftSync } from '@/hooks/useOrderDraftSync';
 
@@ -47,8 +48,9 @@ function CustomerTabs(): ReactElement {
 function BackgroundSync(): null {
   useOrderDraftSync();
   useAutomaticPurchaseRestore();
-  // Keeps the first page of orders saved for offline use, even if the Orders tab is never opened.
+  // Keeps the first page of each list saved for offline use, even if its screen is never opened.
   useOrderHistory();
+  useNotifications();
   return null;
 }
 

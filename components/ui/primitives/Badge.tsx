@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { radii, spacing } from '@/constants/layout';
+import { MAX_BADGE_COUNT, radii, spacing } from '@/constants/layout';
 import { createStyles, useTheme, type Tone } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-const MAX_DISPLAYED_COUNT = 9;
+export function formatBadgeCount(count: number): string {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+}
 
 interface BadgeProps {
   label: string;
@@ -38,7 +40,7 @@ export function CountBadge({ count, isInline }: { count: number; isInline?: bool
   return (
     <View aria-hidden style={[styles.count, isInline ? styles.inlineCount : styles.cornerCount]}>
       <Text variant="captionStrong" allowFontScaling={false} style={styles.countText}>
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

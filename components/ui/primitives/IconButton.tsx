@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { radii, sizes } from '@/constants/layout';
 import { createStyles } from '@/constants/theme';
 
-import { CountBadge } from './Badge';
+import { CountBadge, formatBadgeCount } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -28,7 +28,7 @@ export function IconButton({
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
+      aria-label={badgeCount > 0 ? `${label}, ${formatBadgeCount(badgeCount)} new` : label}
       disabled={isDisabled}
       onPress={onPress}
       style={[styles.button, styles[variant], isDisabled && styles.disabled]}

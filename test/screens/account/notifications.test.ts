@@ -13,7 +13,7 @@ const notifications = range(45).map((index) =>
 test('the unread count includes notifications beyond the first page', async () => {
   await renderApp({ documents: { notifications } });
 
-  expect(await screen.findByRole('button', { name: 'Notifications, 25 new' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Notifications, 9+ new' })).toBeVisible();
 });
 
 test('Mark all as read includes notifications beyond the first page', async () => {
