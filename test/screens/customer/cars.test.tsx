@@ -7,12 +7,12 @@ import { renderApp } from '@/test/support/renderApp';
 
 const catalogue = { makes: [{ name: 'Mazda', models: ['CX-5'] }], years: [2021] };
 
-async function renderEditCar({ car = buildCar(), getCarCatalogue = () => catalogue } = {}) {
+async function renderEditCar({ car = buildCar(), ...operations } = {}) {
   const saveCar = jest.fn();
   await renderApp({
     path: `cars/${car.id}`,
     documents: { cars: [car] },
-    operations: { getCarCatalogue, saveCar },
+    operations: { getCarCatalogue: () => catalogue, saveCar, ...operations },
   });
   return saveCar;
 }
@@ -39,6 +39,17 @@ test('an invalid plate is refused beside its field', async () => {
 
   expect(await screen.findByText('Use 1 to 9 letters or digits.')).toBeVisible();
   expect(saveCar).not.toHaveBeenCalled();
+});
+
+test('a car’s year is checked against the server’s time, not the device’s', async () => {
+  const serverTime = Date.now();
+  jest.setSystemTime(Date.UTC(2010, 0, 1));
+  const saveCar = await renderEditCar({ ping: () => ({ serverTime }) });
+
+  await pressControl('Save car');
+
+  await screen.findByText('Your cars');
+  expect(saveCar).toHaveBeenCalledWith(expect.objectContaining({ year: 2021 }));
 });
 
 test('an open order locks the plate and the fuel', async () => {
