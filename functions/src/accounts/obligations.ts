@@ -1,6 +1,6 @@
 import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
 
-import { OPEN_STATUSES } from '@/domain/model/order';
+import { OPEN_STATUSES, type Order } from '@/domain/model/order';
 import type { User } from '@/domain/model/user';
 import { isOpenStatus } from '@/domain/orders/status';
 
@@ -12,6 +12,10 @@ export type Obligation = 'lastAdmin' | 'openJobs' | 'openOrder' | 'owing' | 'uns
 
 export function queryAdmins(db: Firestore): Query<User> {
   return getCollection(db, 'users').where('role', '==', 'admin');
+}
+
+export function queryUnsettledOrders(db: Firestore, userId: string): Query<Order> {
+  return getCollection(db, 'orders').where('userId', '==', userId).where('isSettled', '==', false);
 }
 
 export async function findObligation(
@@ -35,10 +39,7 @@ export async function findObligation(
   }
   if (user.owingCents > 0) return 'owing';
 
-  const [unsettledOrder] = await readQuery(
-    getCollection(db, 'orders').where('userId', '==', user.id).where('isSettled', '==', false).limit(1),
-    transaction,
-  );
+  const [unsettledOrder] = await readQuery(queryUnsettledOrders(db, user.id).limit(1), transaction);
   if (unsettledOrder) return isOpenStatus(unsettledOrder.status) ? 'openOrder' : 'unsettledOrder';
 
   // While its hold is pending, an order exists only as a car lock.

@@ -1,28 +1,18 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import sumBy from 'lodash/sumBy';
 
 import type { DebtStatus } from '@/domain/api/cards';
 import type { Order } from '@/domain/model/order';
 import type { User } from '@/domain/model/user';
 
-import { getCollection, readQuery } from '../core/firestore';
+import { queryUnsettledOrders } from '../accounts/obligations';
+import { readQuery } from '../core/firestore';
 import type { Services } from '../core/services';
 import { updateOrder } from '../orders/updateOrder';
 import { findDefaultCard, selectCard } from '../payments/planPayment';
 
-export function readUnsettledOrders(
-  db: Firestore,
-  userId: string,
-  transaction?: Transaction,
-): Promise<Order[]> {
-  return readQuery(
-    getCollection(db, 'orders').where('userId', '==', userId).where('isSettled', '==', false),
-    transaction,
-  );
-}
-
 async function readOwingOrders(db: Firestore, userId: string): Promise<Order[]> {
-  const orders = await readUnsettledOrders(db, userId);
+  const orders = await readQuery(queryUnsettledOrders(db, userId));
   return orders.filter((order) => order.payment.owingCents > 0);
 }
 

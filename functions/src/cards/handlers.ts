@@ -6,6 +6,7 @@ import type { Card, User } from '@/domain/model/user';
 import { isOpenStatus } from '@/domain/orders/status';
 import { Refusal } from '@/domain/refusal';
 
+import { queryUnsettledOrders } from '../accounts/obligations';
 import { lockProfile } from '../accounts/profile';
 import { getCollection, getReference, readQuery } from '../core/firestore';
 import type { Handlers } from '../core/handler';
@@ -14,7 +15,7 @@ import { consumeRateLimit } from '../core/rateLimit';
 import type { Services } from '../core/services';
 import { DECLINE_MESSAGES } from '../payments/declineMessages';
 import { requirePayments } from '../payments/providerCalls';
-import { collectDebt, readUnsettledOrders } from './collectDebt';
+import { collectDebt } from './collectDebt';
 
 type CardFields = Pick<User, 'cards' | 'defaultPaymentMethodId'>;
 
@@ -54,7 +55,7 @@ async function assertCardUnused(
   cardId: string,
 ): Promise<void> {
   const [unsettledOrders, pendingAttempts] = await Promise.all([
-    readUnsettledOrders(db, userId, transaction),
+    readQuery(queryUnsettledOrders(db, userId), transaction),
     readQuery(
       getCollection(db, 'paymentAttempts').where('userId', '==', userId).where('status', '==', 'pending'),
       transaction,
