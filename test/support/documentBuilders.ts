@@ -1,27 +1,28 @@
 import type { QuoteOffer } from '@/domain/api/prices';
-import type { Car, CarDetails } from '@/domain/model/car';
+import type { Car } from '@/domain/model/car';
 import type { CarParkSummary } from '@/domain/model/carPark';
 import type { Order } from '@/domain/model/order';
 import type { PriceQuote } from '@/domain/model/price';
 import type { WindowOption } from '@/domain/model/serviceArea';
-import type { Card, Notification } from '@/domain/model/user';
+import type { Card, Notification, User } from '@/domain/model/user';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { buildNewUser } from '@/functions/src/accounts/profile';
+import { buildDraftOrder } from '@/functions/src/orders/draftOrder';
 
 /** 10 am in Sydney. */
 const PLACED_AT = Date.parse('2027-01-11T10:00:00+11:00');
 const UTC_OFFSET_MINUTES = 660;
 
-const CAR_DETAILS: CarDetails = {
-  make: 'Mazda',
-  model: 'CX-5',
-  year: 2021,
-  colour: 'Red',
-  plate: 'BRM123',
-  fuelGrade: 'premium98',
-  tankLitres: null,
-};
-
 export const CARD: Card = { id: 'card-1', brand: 'Visa', last4: '4242', expiryMonth: 12, expiryYear: 2040 };
+
+export function buildUser(overrides: Partial<User> = {}): User {
+  return {
+    ...buildNewUser({ id: 'user-1', email: 'mia@example.test', emailVerified: true }, Date.UTC(2027, 0, 1)),
+    name: 'Mia Chen',
+    mobile: '+61412345678',
+    ...overrides,
+  };
+}
 
 export function buildCarPark(overrides: Partial<CarParkSummary> = {}): CarParkSummary {
   return {
@@ -41,9 +42,15 @@ export function buildCarPark(overrides: Partial<CarParkSummary> = {}): CarParkSu
 
 export function buildCar(overrides: Partial<Car> = {}): Car {
   return {
-    ...CAR_DETAILS,
     id: 'car-1',
     userId: 'user-1',
+    make: 'Mazda',
+    model: 'CX-5',
+    year: 2021,
+    colour: 'Red',
+    plate: 'BRM123',
+    fuelGrade: 'premium98',
+    tankLitres: null,
     openOrderId: null,
     lastSpot: { carPark: buildCarPark(), level: 'B2', bay: '14', notes: '' },
     createdAt: PLACED_AT,
@@ -104,72 +111,31 @@ type OrderOverrides = Partial<Omit<Order, 'payment'>> & { payment?: Partial<Orde
 
 /** A scheduled order for 40 L at 208.0 c/L, with $90.19 on hold. */
 export function buildOrder({ payment, ...overrides }: OrderOverrides = {}): Order {
-  return {
-    ...buildWindow(),
-    id: 'order-1',
-    reference: '7K3QX-9M2TD',
-    userId: 'user-1',
-    carId: 'car-1',
-    car: CAR_DETAILS,
-    carParkId: 'car-park-1',
-    carPark: buildCarPark(),
-    serviceAreaId: 'sydney',
-    timezone: 'Australia/Sydney',
-    driverId: null,
-    driverFirstName: null,
-    level: 'B2',
-    bay: '14',
-    notes: '',
-    amountType: 'litres',
-    requestedLitres: 40,
-    quoteId: 'quote-1',
-    quotedPrice: buildQuote(),
-    deliveryPrice: null,
-    serviceFeeCents: 699,
-    feeFromCredit: false,
-    preauthCents: 9019,
-    paymentIntentId: 'hold-1',
-    payment: {
-      cardId: CARD.id,
-      cardLabel: 'Visa •••• 4242',
-      holdStatus: 'held',
-      collected: [],
-      owingCents: 0,
-      waivedCents: 0,
-      awaitingApprovalCents: 0,
-      failedRefundCents: 0,
-      manualRefundCents: 0,
-      declineMessage: null,
-      attemptCount: 1,
-      pendingAttemptId: null,
-      ...payment,
-    },
-    adjustments: [],
-    invoiceRevision: 0,
-    status: 'scheduled',
-    timeline: [
-      {
-        status: 'scheduled',
-        at: PLACED_AT,
-        utcOffsetMinutes: UTC_OFFSET_MINUTES,
-        driverId: null,
-        actionId: null,
+  const draft = buildDraftOrder(
+    {
+      input: {
+        orderId: 'order-1',
+        level: 'B2',
+        bay: '14',
+        notes: '',
+        amountType: 'litres',
+        requestedLitres: 40,
       },
-    ],
-    estimate: null,
-    deliveredLitres: null,
-    meterReading: null,
-    photoUrl: null,
-    photoDueAt: null,
-    failureType: null,
-    failReason: null,
-    flags: [],
-    openConflictCount: 0,
-    problem: null,
-    isSettled: false,
-    fuelCents: null,
-    totalCents: null,
-    createdAt: PLACED_AT,
+      customer: buildUser(),
+      card: CARD,
+      car: buildCar(),
+      quote: buildQuote(),
+      carPark: buildCarPark(),
+      area: { id: 'sydney', timezone: 'Australia/Sydney' },
+      window: buildWindow(),
+    },
+    PLACED_AT,
+  );
+  return {
+    ...draft,
+    reference: '7K3QX-9M2TD',
+    paymentIntentId: 'hold-1',
+    payment: { ...draft.payment, holdStatus: 'held', attemptCount: 1, ...payment },
     ...overrides,
   };
 }

@@ -7,7 +7,6 @@ import type { ReactElement } from 'react';
 import { AppProviders } from '@/app/AppProviders';
 import { ProfileProvider } from '@/app/ProfileProvider';
 import { RootNavigator } from '@/app/RootNavigator';
-import type { User } from '@/domain/model/user';
 import { deviceServices } from '@/lib/device';
 import type { AppServices } from '@/lib/services';
 import { recordServerTime } from '@/store/clockOffset';
@@ -15,6 +14,7 @@ import { usePasswordOffer } from '@/store/passwordOffer';
 import { setPendingLink } from '@/store/pendingLink';
 import { useIsUpdateRequired } from '@/store/updateRequired';
 
+import { buildUser } from './documentBuilders';
 import { createFakeBackend, type FakeBackendOptions } from './fakeBackend';
 
 afterEach(async () => {
@@ -26,26 +26,6 @@ afterEach(async () => {
   usePasswordOffer.setState(null);
   setPendingLink(null);
 });
-
-export function buildUser(overrides: Partial<User> = {}): User {
-  return {
-    id: 'user-1',
-    role: 'customer',
-    name: 'Mia Chen',
-    mobile: '+61412345678',
-    email: 'mia@example.test',
-    emailVerified: true,
-    cards: [],
-    defaultPaymentMethodId: null,
-    feeCredits: 0,
-    owingCents: 0,
-    serviceAreaIds: [],
-    pushTokens: [],
-    tokensValidAfter: 0,
-    createdAt: Date.UTC(2027, 0, 1),
-    ...overrides,
-  };
-}
 
 export function setLaunchPath(path: string | undefined) {
   jest.mocked(getLinkingURL).mockReturnValue(path ? `brimful://${path}` : null);

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 
+import { buildUser } from '@/test/support/documentBuilders';
 import { enterText, pressControl } from '@/test/support/interactions';
-import { buildUser, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 
 jest.mock('expo-location');
 

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { PushOffer } from '@/app/account/PushOffer';
-import { buildNotification } from '@/test/support/documentBuilders';
+import { buildNotification, buildUser } from '@/test/support/documentBuilders';
 import { pressControl } from '@/test/support/interactions';
-import { buildUser, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 
 const notification = buildNotification();
 const GRANTED = { status: 'granted', token: 'device-token' };

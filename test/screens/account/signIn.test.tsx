@@ -2,8 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { convertAuthError } from '@/lib/backend/authErrors';
 import { TimeoutError } from '@/lib/timeout';
+import { buildUser } from '@/test/support/documentBuilders';
 import { enterText, pressControl } from '@/test/support/interactions';
-import { buildUser, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 
 test('a slow sign-in shows progress, then a retry message', async () => {
   const { backend } = await renderApp({ user: null });

@@ -3,9 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import type { AttentionKind } from '@/domain/model/admin';
 import { FEED_STATUS_ID } from '@/domain/model/collections';
 import { HOUR_MS } from '@/domain/time';
-import { buildDeliveredOrder, buildOrder, buildQuote } from '@/test/support/documentBuilders';
+import { buildDeliveredOrder, buildOrder, buildQuote, buildUser } from '@/test/support/documentBuilders';
 import { enterText, pressControl } from '@/test/support/interactions';
-import { buildUser, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 
 const CONFLICT = { id: 'subject-1', driverName: 'Sam Okafor', deliveredLitres: 38.5, price: buildQuote() };
 

@@ -2,9 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { DEFAULT_DISPATCH_SETTINGS } from '@/domain/model/serviceArea';
 import { Refusal } from '@/domain/refusal';
-import { buildCar, buildOrder } from '@/test/support/documentBuilders';
+import { buildCar, buildOrder, buildUser } from '@/test/support/documentBuilders';
 import { pressControl } from '@/test/support/interactions';
-import { buildUser, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 
 function buildArea(id: string, city: string) {
   return {

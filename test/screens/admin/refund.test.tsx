@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildDeliveredOrder } from '@/test/support/documentBuilders';
+import { buildDeliveredOrder, buildUser } from '@/test/support/documentBuilders';
 import { enterText, pressControl } from '@/test/support/interactions';
-import { buildUser, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 
 function renderOrder(refundOrder) {
   return renderApp({

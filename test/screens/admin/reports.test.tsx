@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { DAY_MS, formatDate, toLocalDate } from '@/domain/time';
 
-import { buildUser, renderApp } from '@/test/support/renderApp';
+import { buildUser } from '@/test/support/documentBuilders';
+import { renderApp } from '@/test/support/renderApp';
 
 function getPastDate(daysAgo: number) {
   return toLocalDate(Date.now() - daysAgo * DAY_MS, 600);

@@ -4,10 +4,10 @@ import range from 'lodash/range';
 import { mapGrades } from '@/domain/model/fuel';
 import { DEFAULT_AREA_SETTINGS, DEFAULT_DISPATCH_SETTINGS } from '@/domain/model/serviceArea';
 import { UnreachableError } from '@/lib/errors';
-import { buildCarPark } from '@/test/support/documentBuilders';
+import { buildCarPark, buildUser } from '@/test/support/documentBuilders';
 import { enterText, pressControl } from '@/test/support/interactions';
 import { buildSquare, SYDNEY_CENTRE } from '@/test/support/priceBuilders';
-import { buildUser, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 
 const AREA = {
   ...DEFAULT_AREA_SETTINGS,

@@ -7,8 +7,9 @@ import { useIsOnline } from '@/hooks/useConnectivity';
 import { useOperationMutation } from '@/hooks/useOperation';
 import { subscribeToConnectivity } from '@/lib/connectivity';
 import { UnreachableError } from '@/lib/errors';
+import { buildUser } from '@/test/support/documentBuilders';
 import { pressControl } from '@/test/support/interactions';
-import { buildUser, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 
 function PayButton() {
   const { mutate, status } = useOperationMutation('payOwing');

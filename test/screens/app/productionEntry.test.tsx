@@ -3,9 +3,9 @@ import { registerRootComponent } from 'expo';
 
 import { createFirebaseBackend } from '@/lib/backend/firebase';
 import { readFirebaseOptions } from '@/lib/backend/firebaseOptions';
-import { buildCar, buildCarPark } from '@/test/support/documentBuilders';
+import { buildCar, buildCarPark, buildUser } from '@/test/support/documentBuilders';
 import { createFakeBackend } from '@/test/support/fakeBackend';
-import { buildUser, setLaunchPath } from '@/test/support/renderApp';
+import { setLaunchPath } from '@/test/support/renderApp';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 // Firebase is initialised as on a phone. Only the requests are replaced.

@@ -6,7 +6,8 @@ import { DAY_MS } from '@/domain/time';
 import { useLiveDocument } from '@/hooks/useLiveQuery';
 import { useSession } from '@/hooks/useSession';
 import phoneCache from '@/test/fixtures/phoneCache.json';
-import { buildUser, renderApp } from '@/test/support/renderApp';
+import { buildUser } from '@/test/support/documentBuilders';
+import { renderApp } from '@/test/support/renderApp';
 import { drainConsoleMessages } from '@/test/support/setupScreenTests';
 
 const CACHE_KEY = 'user:user-1:cache';

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildCar, buildDeliveredOrder, buildOrder } from '@/test/support/documentBuilders';
+import { buildCar, buildDeliveredOrder, buildOrder, buildUser } from '@/test/support/documentBuilders';
 import { pressControl } from '@/test/support/interactions';
-import { buildUser, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 
 test('the hero follows the arrival estimate', async () => {
   const { backend } = await renderApp({ documents: { orders: [buildOrder()] } });

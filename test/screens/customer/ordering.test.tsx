@@ -6,9 +6,16 @@ import { EMPTY_DRAFT } from '@/domain/orders/draft';
 import { Refusal } from '@/domain/refusal';
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { updateOrderDraft } from '@/store/orderDraft';
-import { buildCar, buildCarPark, buildQuoteOffer, buildWindow, CARD } from '@/test/support/documentBuilders';
+import {
+  buildCar,
+  buildCarPark,
+  buildQuoteOffer,
+  buildUser,
+  buildWindow,
+  CARD,
+} from '@/test/support/documentBuilders';
 import { enterText, pressControl } from '@/test/support/interactions';
-import { buildUser, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 
 const carParks = [
   buildCarPark(),

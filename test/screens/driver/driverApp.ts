@@ -1,9 +1,10 @@
 import noop from 'lodash/noop';
 
 import { MINUTE_MS } from '@/domain/time';
+import { buildUser } from '@/test/support/documentBuilders';
 import { enterText, pressControl } from '@/test/support/interactions';
 import { buildJob, buildWindow } from '@/test/support/jobBuilders';
-import { buildUser, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 
 export const DRIVER = buildUser({ id: 'driver-1', role: 'driver', serviceAreaIds: ['sydney'] });
 
