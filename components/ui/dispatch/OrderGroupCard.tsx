@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
-import { sizes, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
 import { createStyles } from '@/constants/theme';
 import type { OrderGroup } from '@/domain/dispatch/board';
 import { formatCount } from '@/domain/format';
@@ -12,7 +12,7 @@ import { formatWindow } from '@/domain/time';
 import { NumberPlate } from '../orders';
 import {
   Badge,
-  Icon,
+  CheckboxRow,
   IconButton,
   ListGroup,
   Row,
@@ -20,7 +20,6 @@ import {
   SplitRow,
   Stack,
   Text,
-  Touchable,
 } from '../primitives';
 
 interface OrderGroupCardProps {
@@ -31,26 +30,6 @@ interface OrderGroupCardProps {
   selectedIds: string[];
   onToggle: (orders: Order[]) => void;
   onOpen: (order: Order) => void;
-}
-
-interface CheckboxRowProps {
-  isChecked: boolean;
-  children: ReactNode;
-  onPress: () => void;
-}
-
-function CheckboxRow({ isChecked, children, onPress }: CheckboxRowProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable role="checkbox" aria-checked={isChecked} onPress={onPress} style={styles.checkboxRow}>
-      <Icon
-        name={isChecked ? 'checkbox' : 'square-outline'}
-        size={24}
-        color={isChecked ? 'primary' : 'muted'}
-      />
-      {children}
-    </Touchable>
-  );
 }
 
 function AssignmentBadge({ order }: { order: Order }): ReactElement {
@@ -122,15 +101,6 @@ export function OrderGroupCard({
 }
 
 const useStyles = createStyles(() => ({
-  checkboxRow: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-    paddingVertical: spacing.md,
-  },
   // Aligns the chevron with the card's padding without shrinking its touch target.
   orderRow: { marginRight: -spacing.md },
 }));

@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { sizes, spacing } from '@/constants/layout';
 import { createStyles, type Tone } from '@/constants/theme';
@@ -26,6 +26,16 @@ interface ListRowProps {
 /** With less room than this, `trailing` wraps onto its own line. */
 const MIN_CONTENT_WIDTH = 140;
 
+const ROW_CONTENT_STYLE: ViewStyle = {
+  flexGrow: 1,
+  flexShrink: 1,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: spacing.md,
+  minHeight: sizes.touchTarget,
+  paddingVertical: spacing.md,
+};
+
 export function ListRow({
   title,
   subtitle,
@@ -37,7 +47,10 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
-  const contentStyle = [styles.content, { flexBasis: MIN_CONTENT_WIDTH * useWindowDimensions().fontScale }];
+  const contentStyle = [
+    ROW_CONTENT_STYLE,
+    { flexBasis: MIN_CONTENT_WIDTH * useWindowDimensions().fontScale },
+  ];
   const content = (
     <>
       <Decoration>{icon ? <IconTile icon={icon} tone={tone} /> : leading}</Decoration>
@@ -77,6 +90,25 @@ export function ListRow({
   );
 }
 
+interface CheckboxRowProps {
+  isChecked: boolean;
+  children: ReactNode;
+  onPress: () => void;
+}
+
+export function CheckboxRow({ isChecked, children, onPress }: CheckboxRowProps): ReactElement {
+  return (
+    <Touchable role="checkbox" aria-checked={isChecked} onPress={onPress} style={ROW_CONTENT_STYLE}>
+      <Icon
+        name={isChecked ? 'checkbox' : 'square-outline'}
+        size={24}
+        color={isChecked ? 'primary' : 'muted'}
+      />
+      {children}
+    </Touchable>
+  );
+}
+
 /** A card of rows, with a divider between each pair. */
 export function ListGroup({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
@@ -101,15 +133,6 @@ const useStyles = createStyles(() => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
-  },
-  content: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-    paddingVertical: spacing.md,
   },
   group: { paddingVertical: 2 },
 }));

@@ -14,7 +14,7 @@ export { Icon, IconTile, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { Decoration, SplitRow, useIsLargeText } from './largeText';
 export { Ledger, LedgerRow, type LedgerEntry } from './Ledger';
-export { ListGroup, ListRow } from './ListRow';
+export { CheckboxRow, ListGroup, ListRow } from './ListRow';
 export { ListScreen } from './ListScreen';
 export { OfflineContext } from './OfflineContext';
 export { ProgressBar, StepBars } from './Progress';
