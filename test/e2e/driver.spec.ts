@@ -201,6 +201,16 @@ test('an offline completion of a reassigned job is shown as a conflict and not c
     { driverId: scenario.driver.id, deliveredLitres: 38.5, status: 'open' },
   ]);
   await expectProcessorAmounts(backend, { captures: [], charges: [] });
+
+  await test.step('the driver sees the admin’s decision', async () => {
+    const [{ id: conflictId }] = await backend.listDocuments('conflicts');
+    await backend.call(scenario.admin, 'resolveConflict', {
+      conflictId,
+      decision: 'writeOff',
+      reason: 'Our mistake',
+    });
+    await expect(getVisibleText(page, 'Written off')).toBeVisible();
+  });
 });
 
 test('a delivery draws down the stock that the shift started with', async ({ backend, openApp }) => {

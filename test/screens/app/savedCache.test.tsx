@@ -140,7 +140,7 @@ test('signing out removes the session and the cache, and nothing else', async ()
   await act(() => backend.auth.signOut());
 
   await screen.findByRole('button', { name: 'Sign in' });
-  expect(await AsyncStorage.getAllKeys()).toEqual(['outbox-entry']);
+  expect(new Set(await AsyncStorage.getAllKeys())).toEqual(new Set(['outbox-entry', 'clockOffset']));
 });
 
 test('a role change refreshes the token and drops what the old role had loaded', async () => {
