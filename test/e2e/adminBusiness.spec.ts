@@ -65,6 +65,7 @@ test('reports show the period’s figures and the waitlist, and export a matchin
   );
   await backend.call(scenario.customer, 'joinWaitlist', { city: 'Perth' });
   await backend.runSchedule('sweep');
+  backend.clock.set(Date.now());
   const page = await openApp({ user: scenario.admin, path: '/reports' });
 
   await expect(page.getByText('No finished orders')).toBeVisible();
