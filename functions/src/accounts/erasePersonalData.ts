@@ -15,6 +15,7 @@ import { queryUserMail } from '../mail/mailQueue';
 
 const PAGE_SIZE = 300;
 const MAX_IN_FILTER_VALUES = 30;
+const ERASED_AUDIT_FIELDS = { reason: 'Erased with the account' };
 const DELETED_COLLECTIONS: CollectionName[] = [
   'cars',
   'monthlySpending',
@@ -91,7 +92,7 @@ async function eraseOrders(db: Firestore, userId: string): Promise<void> {
     const orderIds = orders.map(({ id }) => id);
     await eraseJobs(db, orderIds);
     await mapInBatches(chunk(orderIds, MAX_IN_FILTER_VALUES), (ids) =>
-      updateMatches(getCollection(db, 'auditLog').where('orderId', 'in', ids), { reason: '' }),
+      updateMatches(getCollection(db, 'auditLog').where('orderId', 'in', ids), ERASED_AUDIT_FIELDS),
     );
   }
   await updateMatches(queryOwned(db, 'invoices', userId), { customerName: '', plate: '' });
@@ -107,7 +108,10 @@ async function eraseAdminRecords(db: Firestore, userId: string): Promise<void> {
   const attentionQuery = queryOwned(db, 'attention', userId);
   await deleteMatches(attentionQuery.where('kind', 'in', ['pendingCompany', 'problemReport']));
   await updateMatches(attentionQuery, { title: 'Deleted account' });
-  await updateMatches(getCollection(db, 'auditLog').where('subjectUserId', '==', userId), { reason: '' });
+  await updateMatches(
+    getCollection(db, 'auditLog').where('subjectUserId', '==', userId),
+    ERASED_AUDIT_FIELDS,
+  );
 }
 
 /**

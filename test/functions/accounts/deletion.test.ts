@@ -130,6 +130,16 @@ describe('deleting an account', () => {
     expect(await listPathsContaining(personalData)).toEqual([]);
   });
 
+  test('marks the reason of each audit entry about the customer as erased', async () => {
+    const scenario = await createScenario(backend);
+    const { id: orderId } = await placeOrder(scenario);
+    await backend.call(scenario.admin, 'cancelOrderAsAdmin', { orderId, reason: 'Mia asked by phone.' });
+    await deleteAccount(scenario.customer);
+    expect(await backend.listDocuments('auditLog', { orderId })).toMatchObject([
+      { reason: 'Erased with the account' },
+    ]);
+  });
+
   test('leaves a driver’s name only in the audit log', async () => {
     const scenario = await createScenario(backend);
     await deliverOrder(scenario);
