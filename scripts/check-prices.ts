@@ -1,24 +1,19 @@
 import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { parseCarParkCsv } from '@/domain/carParks/csv';
 import { assertFeedSize, parseFeed } from '@/domain/prices/feed';
 import { parseZonedTime } from '@/domain/prices/feedRecord';
 
+import { getErrorMessage, resolvePathArgument } from './cli';
 import { buildPriceReport, formatReportAsJson, formatReportAsText } from './prices/priceReport';
 
 const USAGE = 'Usage: npm run -s check-prices -- FEED.json CAR_PARKS.csv [--at ISO] [--json]';
 
-function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
-}
-
 /** Prefixes any error with `path`. */
 function parseFile<Result>(path: string, parse: (contents: Buffer) => Result): Result {
   try {
-    // npm runs scripts in the project root, and puts the caller's working directory in INIT_CWD.
-    return parse(readFileSync(resolve(process.env.INIT_CWD ?? '', path)));
+    return parse(readFileSync(resolvePathArgument(path)));
   } catch (error) {
     throw new Error(`${path}: ${getErrorMessage(error)}`);
   }
