@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import { createServer as createTcpServer, type AddressInfo } from 'node:net';
+import { networkInterfaces } from 'node:os';
 import { LaunchError, type Service } from './lifecycle';
 import { getLocalUrl, LOOPBACK_HOST } from './ports';
 
@@ -41,4 +42,17 @@ export async function assertPortsFree(ports: number[]): Promise<void> {
       );
     }
   }
+}
+
+/** Returns the address that a phone connects to. Expo's own variable selects one of several networks. */
+export function findLanAddress(): string {
+  if (process.env.REACT_NATIVE_PACKAGER_HOSTNAME) return process.env.REACT_NATIVE_PACKAGER_HOSTNAME;
+
+  const networkInterface = Object.values(networkInterfaces())
+    .flat()
+    .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal);
+  if (!networkInterface) {
+    throw new LaunchError('--lan needs a network: connect to the same Wi-Fi as the phone.');
+  }
+  return networkInterface.address;
 }

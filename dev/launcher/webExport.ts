@@ -1,7 +1,7 @@
 import { readdirSync, statSync, utimesSync } from 'node:fs';
 import path from 'node:path';
 import sirv from 'sirv';
-import { getExpoEnvironment } from './expoEnvironment';
+import { getExpoEnvironment } from '@/scripts/expoEnvironment';
 import { LaunchError } from './lifecycle';
 import { assertPortsFree, startHttpServer, type HttpService } from './network';
 import { BUILD_DIRECTORY, DEV_DIRECTORY, ROOT_DIRECTORY } from './paths';

@@ -6,6 +6,7 @@ import { parseEnv } from 'node:util';
 import mapValues from 'lodash/mapValues';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
+import { getExpoEnvironment } from '../expoEnvironment';
 import { assertNoDevSources } from './assertNoDevSources';
 
 const OUTPUT_DIRECTORY = 'build/release';
@@ -35,7 +36,7 @@ export function checkAppExport(): void {
 function exportApp(): Record<'ios' | 'android', PlatformFiles> {
   const placeholderSettings = mapValues(parseEnv(readFileSync('.env.example', 'utf8')), () => 'placeholder');
   execFileSync('expo', ['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
-    env: { ...process.env, ...placeholderSettings, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, ...placeholderSettings, ...getExpoEnvironment() },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, 'metadata.json'), 'utf8')).fileMetadata;
