@@ -21,8 +21,13 @@ async function shutDown(exitCode: number): Promise<void> {
   process.exit(exitCode);
 }
 
+function isUsageError(error: unknown): error is Error {
+  return error instanceof Error && 'code' in error && String(error.code).startsWith('ERR_PARSE_ARGS');
+}
+
 export function exitWithError(error: unknown): void {
-  if (!isShuttingDown) console.error(error instanceof LaunchError ? error.message : error);
+  if (!isShuttingDown)
+    console.error(error instanceof LaunchError || isUsageError(error) ? error.message : error);
   void shutDown(1);
 }
 
