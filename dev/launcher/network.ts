@@ -12,7 +12,8 @@ export interface HttpService extends Service {
 
 /** Serves `listener` on the loopback interface. A `port` of 0 selects any free port. */
 export async function startHttpServer(port: number, listener: RequestListener): Promise<HttpService> {
-  const server = createServer(listener).listen(port, LOOPBACK_HOST);
+  // Without a keep-alive timeout, the server never closes an idle socket just as a client reuses it.
+  const server = createServer({ keepAliveTimeout: 0 }, listener).listen(port, LOOPBACK_HOST);
   await once(server, 'listening');
   const boundPort = (server.address() as AddressInfo).port;
   return {
