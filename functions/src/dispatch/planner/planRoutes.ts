@@ -2,7 +2,7 @@ import { startBudget, type ProgressMeter } from './budget';
 import { insertStop } from './insertion';
 import type { Budget, Plan, Problem, UnplannedReason } from './problem';
 import { createRandom, type Random } from './random';
-import { Route, type Stop } from './route';
+import { isOnTime, Route, type Stop } from './route';
 import { improveSolution } from './search';
 import { getItem, Solution } from './solution';
 
@@ -61,7 +61,7 @@ function restorePreviousRoutes(solution: Solution, problem: Problem): void {
       const stop = getItem(solution.stops, jobIndex);
       if (!stop.route && route.hasStockFor(stop)) {
         route.splice(index, 0, [stop]);
-        if (stop.departureTime - stop.serviceMinutes > stop.latestStartTime) route.splice(index, 1, []);
+        if (!isOnTime(stop)) route.splice(index, 1, []);
       }
       index = Math.max(index, route.stops.indexOf(stop) + 1);
     }

@@ -29,6 +29,11 @@ export interface Stop {
   latestStartTime: number;
 }
 
+/** Returns whether a planned stop starts in time for itself and all later stops of its route. */
+export function isOnTime(stop: Stop): boolean {
+  return stop.departureTime - stop.serviceMinutes <= stop.latestStartTime;
+}
+
 /** One truck's stops, with the stock and schedule figures that make a feasibility check constant-time. */
 export class Route {
   readonly origin: Site;
@@ -69,6 +74,13 @@ export class Route {
       if (litres > (this.spareLitres[gradeIndex] ?? 0) + EPSILON) return false;
     }
     return true;
+  }
+
+  isFeasible(): boolean {
+    return (
+      this.spareLitres.every((litres) => litres >= -EPSILON) &&
+      this.stops.every((stop) => isOnTime(stop) && (stop.pinnedRoute ?? this) === this)
+    );
   }
 
   /** Works like `Array.splice` on `stops`, and keeps the stock and schedule consistent. */
