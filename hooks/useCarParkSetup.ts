@@ -1,13 +1,12 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
 import chunk from 'lodash/chunk';
 import sumBy from 'lodash/sumBy';
 import { useState } from 'react';
 
 import type { OperationInput } from '@/domain/api';
 import type { ImportCounts } from '@/domain/api/carParks';
-import type { CarPark } from '@/domain/model/carPark';
 
-import { useLiveList } from './useLiveQuery';
+import { useOperationQuery, type OperationQuery } from './useOperation';
 import { useServices } from './useServices';
 import { useSingleFlightMutation, type Mutation } from './useSingleFlightMutation';
 
@@ -16,12 +15,9 @@ const ROWS_PER_CALL = 250;
 type ImportInput = OperationInput<'importCarParks'>;
 type CarParkImport = Mutation<ImportInput, ImportCounts> & { importedRowCount: number };
 
-/** Active or not. Driver notes may hold gate codes, so the list is not saved on the phone. */
-export function useAreaCarParks(serviceAreaId: string): UseQueryResult<CarPark[]> {
-  return useLiveList(
-    { collection: 'carParks', where: [['serviceAreaId', '==', serviceAreaId]] },
-    { persist: false },
-  );
+/** Refetches each time its screen gains focus. */
+export function useAreaCarParks(serviceAreaId: string): OperationQuery<'listCarParks'> {
+  return useOperationQuery('listCarParks', { serviceAreaId }, { enabled: useIsFocused() });
 }
 
 /** Sends the rows in several calls, in order to report progress. */

@@ -30,11 +30,10 @@ export function useSaveServiceArea(): OperationMutation<'saveServiceArea'> {
   return useOperationMutation('saveServiceArea', { timeoutMs: POLL_CALL_TIMEOUT_MS });
 }
 
-/** Refetches whenever the screen regains focus, because another screen may have changed a car park. */
-export function usePriceCoverage(serviceAreaId: string): OperationQuery<'getPriceCoverage'> {
-  return useOperationQuery(
-    'getPriceCoverage',
-    { serviceAreaId },
-    { enabled: useIsFocused(), staleTime: 0, refetchInterval: 5 * MINUTE_MS },
-  );
+/** Refetches each time its screen gains focus. A null `serviceAreaId` disables the query. */
+export function usePriceCoverage(serviceAreaId: string | null): OperationQuery<'getPriceCoverage'> {
+  return useOperationQuery('getPriceCoverage', serviceAreaId === null ? null : { serviceAreaId }, {
+    enabled: useIsFocused(),
+    refetchInterval: 5 * MINUTE_MS,
+  });
 }

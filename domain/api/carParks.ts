@@ -2,7 +2,7 @@ import * as yup from 'yup';
 
 import { carParkFields, carParkRowSchema, TOO_MANY_ROWS_MESSAGE } from '../carParks/schemas';
 import { LIMITS } from '../limits';
-import type { CarParkSummary } from '../model/carPark';
+import type { CarParkListing, CarParkSummary } from '../model/carPark';
 import { booleanField, idField, optionalPositionField, optionalText, reasonField } from '../schemas/fields';
 import { declareResult, NO_RESULT, type OperationTable } from './operation';
 
@@ -28,6 +28,12 @@ export const carParkOperations = {
     access: 'customer',
     input: yup.object({ query: optionalText(), position: optionalPositionField }),
     result: declareResult<CarParkMatch[]>(),
+  },
+  /** Every car park of the area, active or not, by name. */
+  listCarParks: {
+    access: 'admin',
+    input: yup.object({ serviceAreaId: idField }),
+    result: declareResult<CarParkListing[]>(),
   },
   /** Creates or updates. The position decides the service area. The app generates a new `carParkId`. */
   saveCarPark: {

@@ -25,6 +25,12 @@ export interface CarPark extends CarParkSummary {
   active: boolean;
 }
 
+/** The fields of a car park that the admin's list shows. Only a workplace has a `companyName`. */
+export type CarParkListing = Pick<
+  CarPark,
+  'id' | 'name' | 'address' | 'companyName' | 'lat' | 'lng' | 'active'
+>;
+
 export interface Company extends Coordinates {
   id: string;
   /** The account that registered the company and receives the decision. */

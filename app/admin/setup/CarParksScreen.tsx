@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import { useState, type ReactElement } from 'react';
 
 import {
@@ -19,7 +18,7 @@ import { getCarParkStatus } from '@/components/ui/setup/carParkStatus';
 import { filterCarParks } from '@/domain/carParks/search';
 import { formatCount } from '@/domain/format';
 import { getBoundary } from '@/domain/geo';
-import type { CarPark } from '@/domain/model/carPark';
+import type { CarParkListing } from '@/domain/model/carPark';
 import type { PriceCoverage } from '@/domain/model/price';
 import { listUnpricedGrades } from '@/domain/prices/coverage';
 import { useAreaCarParks } from '@/hooks/useCarParkSetup';
@@ -53,7 +52,11 @@ const NO_MATCHES: EmptyStateProps = {
   message: 'Try another search or filter.',
 };
 
-function matchesFilter(carPark: CarPark, filter: Filter, coverage: PriceCoverage | undefined): boolean {
+function matchesFilter(
+  carPark: CarParkListing,
+  filter: Filter,
+  coverage: PriceCoverage | undefined,
+): boolean {
   if (filter === 'all') return true;
   if (filter === 'closed') return !carPark.active;
   const stationCounts = coverage?.stationCounts[carPark.id];
@@ -64,14 +67,15 @@ function CarParkList({ area, areas }: AreaSelection): ReactElement {
   const navigation = useAdminNavigation();
   const isWideLayout = useIsWideLayout();
   const { data: carParks, error, refetch } = useAreaCarParks(area.id);
-  const coverageQuery = usePriceCoverage(area.id);
+  // Requested after the list, because calculating it blocks the server instance that serves both.
+  const coverageQuery = usePriceCoverage(carParks ? area.id : null);
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
   const query = useDebouncedValue(searchText);
 
   const coverage = coverageQuery.data;
-  const sortedCarParks = sortBy(carParks, (carPark) => carPark.name.toLowerCase());
-  const matches = filterCarParks(sortedCarParks, query).filter((carPark) =>
+  const hasCarParks = carParks !== undefined && carParks.length > 0;
+  const matches = filterCarParks(carParks ?? [], query).filter((carPark) =>
     matchesFilter(carPark, filter, coverage),
   );
   const isLoaded = carParks !== undefined && (filter !== 'unpriced' || coverage !== undefined);
@@ -114,7 +118,7 @@ function CarParkList({ area, areas }: AreaSelection): ReactElement {
       listHeader={
         <>
           <AreaChips area={area} areas={areas} />
-          {sortedCarParks.length > 0 && (
+          {hasCarParks && (
             <>
               <SearchField
                 label="Search by name or address"
@@ -139,7 +143,7 @@ function CarParkList({ area, areas }: AreaSelection): ReactElement {
           )}
         </>
       }
-      empty={sortedCarParks.length === 0 ? NO_CAR_PARKS : NO_MATCHES}
+      empty={hasCarParks ? NO_MATCHES : NO_CAR_PARKS}
       footer={
         <Button
           label="Import from CSV"

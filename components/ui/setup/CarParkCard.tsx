@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Badge, Card, Icon, Row, Stack, Text } from '@/components/ui/primitives';
-import type { CarPark } from '@/domain/model/carPark';
+import type { CarParkListing } from '@/domain/model/carPark';
 
 import type { CarParkStatus } from './carParkStatus';
 
 interface CarParkCardProps {
-  carPark: CarPark;
+  carPark: CarParkListing;
   status: CarParkStatus;
   onPress: () => void;
 }
@@ -24,7 +24,7 @@ export function CarParkCard({ carPark, status, onPress }: CarParkCardProps): Rea
           )}
           <Row gap="sm" wrap>
             <Badge {...status} />
-            {carPark.type === 'workplace' && <Badge label="Workplace" tone="info" />}
+            {carPark.companyName !== null && <Badge label="Workplace" tone="info" />}
           </Row>
         </Stack>
         <Icon name="chevron-forward" size={18} color="muted" />

@@ -1,5 +1,5 @@
 import type { Tone } from '@/constants/theme';
-import type { CarPark } from '@/domain/model/carPark';
+import type { CarParkListing } from '@/domain/model/carPark';
 import { FUEL_GRADE_LABELS, FUEL_GRADES } from '@/domain/model/fuel';
 import type { PriceCoverage } from '@/domain/model/price';
 import { listUnpricedGrades } from '@/domain/prices/coverage';
@@ -10,7 +10,10 @@ export interface CarParkStatus {
 }
 
 /** `coverage` is undefined while it loads. */
-export function getCarParkStatus(carPark: CarPark, coverage: PriceCoverage | undefined): CarParkStatus {
+export function getCarParkStatus(
+  carPark: CarParkListing,
+  coverage: PriceCoverage | undefined,
+): CarParkStatus {
   if (!carPark.active) return { label: 'Closed', tone: 'neutral' };
   const stationCounts = coverage?.stationCounts[carPark.id];
   if (!stationCounts) return { label: 'Open', tone: 'neutral' };

@@ -13,6 +13,7 @@ const READ_ONLY_OPERATIONS: OperationName[] = [
   'getLaunchChecklist',
   'getPriceCoverage',
   'getWaitlistCounts',
+  'listCarParks',
   'previewPlan',
   'searchRecords',
 ];

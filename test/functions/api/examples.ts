@@ -140,6 +140,7 @@ const ADMIN_SETUP: InputBuilders = {
     reason,
   }),
   emailWaitlist: () => ({ serviceAreaId }),
+  listCarParks: () => ({ serviceAreaId }),
   saveCarPark: () => ({ carParkId: 'pitt', ...CAR_PARK, active: true, driverNotes: 'Gate 2', reason }),
   importCarParks: () => ({ rows: [CAR_PARK], reason }),
   setListPrices: () => ({ serviceAreaId, ...mapGrades(() => 199.9), reason }),

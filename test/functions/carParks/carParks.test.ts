@@ -69,6 +69,24 @@ test.each([
   ).rejects.toMatchObject({ code: 'carParkUnavailable' });
 });
 
+describe('listCarParks', () => {
+  const listCarParks = () => backend.call(scenario.admin, 'listCarParks', { serviceAreaId: 'sydney' });
+
+  test('lists open and closed car parks by name, ignoring letter case', async () => {
+    await createCarPark(backend, scenario.admin, { name: 'eastgate', active: false });
+    expect(await listCarParks()).toMatchObject([
+      { name: 'eastgate', active: false },
+      { name: 'Kent Street Secure', active: true },
+    ]);
+  });
+
+  test('omits the car parks of other areas', async () => {
+    await editArea(ADELAIDE_AREA_INPUT);
+    await createCarPark(backend, scenario.admin, ADELAIDE_CENTRE);
+    expect(await listCarParks()).toMatchObject([{ id: scenario.carPark.id }]);
+  });
+});
+
 describe('saveCarPark', () => {
   test('refuses a position outside every area', async () => {
     await expect(editCarPark(ADELAIDE_CENTRE)).rejects.toThrow('outside every service area');

@@ -26,9 +26,10 @@ function renderSetup(path, { area = AREA, operations = {}, carParks = [], fileTe
   return renderApp({
     user: buildUser({ role: 'admin' }),
     path: `setup/${path}`,
-    documents: { serviceAreas: [area], carParks },
+    documents: { serviceAreas: [area] },
     operations: {
       getPriceCoverage: () => ({ averages: mapGrades(() => null), stationCounts: {} }),
+      listCarParks: () => carParks,
       ...operations,
     },
     services: { files: { pickTextFile: async () => ({ name: 'file.txt', text: fileText }) } },
