@@ -1,7 +1,7 @@
 import { useField } from 'formik';
 import type { ReactElement } from 'react';
 
-import { FormTextField } from '@/components/ui/forms';
+import { PumpedLitresField } from '@/components/ui/orders/PumpedLitresField';
 import { deliveredLitresField } from '@/domain/api/jobs';
 import { formatCents, formatLitres } from '@/domain/format';
 import type { Order } from '@/domain/model/order';
@@ -20,15 +20,7 @@ function describeCorrection({ deliveryPrice, fuelCents }: Order, litresText: str
 
 function CorrectedLitresField({ order }: { order: Order }): ReactElement {
   const [{ value }] = useField<string>('deliveredLitres');
-  return (
-    <FormTextField
-      name="deliveredLitres"
-      label="Litres pumped"
-      suffix="L"
-      inputMode="decimal"
-      hint={describeCorrection(order, value)}
-    />
-  );
+  return <PumpedLitresField hint={describeCorrection(order, value)} />;
 }
 
 export function CorrectLitresButton({ order }: { order: Order }): ReactElement {

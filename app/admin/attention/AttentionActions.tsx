@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Button, QueryView, showToast, Skeleton } from '@/components/ui/primitives';
+import { QueryView, Skeleton } from '@/components/ui/primitives';
 import { sizes } from '@/constants/layout';
 import type { AttentionItem, AttentionKind } from '@/domain/model/admin';
 import type { Order } from '@/domain/model/order';
-import type { FeedStatus } from '@/domain/model/price';
 import { getRefundableCents } from '@/domain/orders/amounts';
-import { getFeedProblem } from '@/domain/prices/feedHealth';
 import { useAdminDocument } from '@/hooks/useAdminRecords';
 import { useIsOnline } from '@/hooks/useConnectivity';
-import { usePollFeed } from '@/hooks/usePriceSetup';
-import { getErrorMessage } from '@/lib/errors';
 
 import { ConflictButtons } from '../actions/ConflictButtons';
 import { CompanyDecisionButtons } from '../actions/CompanyDecisionButtons';
@@ -18,6 +14,7 @@ import { CorrectLitresButton } from '../actions/CorrectLitresButton';
 import { GoodwillButton, ResolveStoreRefundButton } from '../actions/creditActions';
 import { CallDriverButton, CancelOrderButton, ClearFlagButton, ReplyButton } from '../actions/orderActions';
 import { ExcessLitresButtons, OwingButtons, FailedRefundButtons } from '../actions/paymentActions';
+import { PollFeedButton } from '../actions/PollFeedButton';
 import { RefundButton } from '../actions/RefundButton';
 import { AssignButton } from '../dispatch/AssignButton';
 
@@ -73,31 +70,12 @@ function OrderAttentionActions({ kind, subjectId, order }: OrderAttentionActions
   }
 }
 
-function showPollResult(status: FeedStatus): void {
-  const problem = getFeedProblem(status, status.lastAttemptAt);
-  if (problem) showToast(problem.detail, 'error');
-  else showToast('Prices updated');
-}
-
-function PollFeedButton(): ReactElement {
-  const poll = usePollFeed();
-
-  function pollFeed(): void {
-    // Unlike `mutate` callbacks, the promise also settles after a successful poll has removed this button.
-    poll.mutateAsync({}).then(showPollResult, (error) => showToast(getErrorMessage(error), 'error'));
-  }
-
-  return (
-    <Button label="Poll now" variant="secondary" size="small" isLoading={poll.isPending} onPress={pollFeed} />
-  );
-}
-
 export function AttentionActions({ item }: { item: AttentionItem }): ReactElement | null {
   const { kind, subjectId, orderId } = item;
   const orderQuery = useAdminDocument('orders', orderId);
   const isOnline = useIsOnline();
 
-  if (kind === 'feed') return <PollFeedButton />;
+  if (kind === 'feed') return <PollFeedButton variant="secondary" size="small" />;
   if (kind === 'pendingCompany') return <CompanyDecisionButtons companyId={subjectId} />;
   if (kind === 'storeRefund') return <ResolveStoreRefundButton purchaseId={subjectId} />;
   // The screen's banner already reports the offline state.

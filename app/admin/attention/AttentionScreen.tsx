@@ -6,9 +6,10 @@ import type { AttentionItem } from '@/domain/model/admin';
 import { useAttentionItems } from '@/hooks/useAttention';
 import { useNow } from '@/hooks/useNow';
 
-import { DetailPane, useDetailSelection, type DetailTarget } from '../DetailPane';
+import { DetailPane } from '../DetailPane';
 import { useAdminNavigation } from '../routes';
 import { SearchButton } from '../search/SearchButton';
+import { useDetailSelection, type DetailTarget } from '../useDetailSelection';
 import { AttentionActions } from './AttentionActions';
 
 /** Null for the price feed, which has a screen of its own. */

@@ -7,7 +7,8 @@ import type { AuditEntry } from '@/domain/model/admin';
 import { useAdminDocument, useAuditLog } from '@/hooks/useAdminRecords';
 import { useNow } from '@/hooks/useNow';
 
-import { DetailPane, useDetailSelection, type DetailTarget } from '../DetailPane';
+import { DetailPane } from '../DetailPane';
+import { useDetailSelection, type DetailTarget } from '../useDetailSelection';
 
 function getSubjectTarget({ orderId, subjectUserId }: AuditEntry): DetailTarget | null {
   if (orderId) return { type: 'order', id: orderId };

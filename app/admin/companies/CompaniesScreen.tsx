@@ -4,7 +4,8 @@ import { CompanyStatusBadge } from '@/components/ui/admin/CompanyStatusBadge';
 import { Card, ListScreen, Row, Text, TwoPane } from '@/components/ui/primitives';
 import { useAllCompanies } from '@/hooks/useAdminRecords';
 
-import { DetailPane, useDetailSelection } from '../DetailPane';
+import { DetailPane } from '../DetailPane';
+import { useDetailSelection } from '../useDetailSelection';
 
 export function CompaniesScreen(): ReactElement {
   const companies = useAllCompanies();

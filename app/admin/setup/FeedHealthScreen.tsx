@@ -1,34 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { Button, ErrorBanner, QueryView, Screen, showToast } from '@/components/ui/primitives';
+import { QueryView, Screen } from '@/components/ui/primitives';
 import { FeedStatusPanel } from '@/components/ui/setup/FeedStatusPanel';
-import { formatCount } from '@/domain/format';
-import type { FeedStatus } from '@/domain/model/price';
 import { useNow } from '@/hooks/useNow';
-import { useFeedStatus, usePollFeed } from '@/hooks/usePriceSetup';
+import { useFeedStatus } from '@/hooks/usePriceSetup';
 
-function showPollResult({ error, acceptedCount }: FeedStatus): void {
-  if (error === null) showToast(`${formatCount(acceptedCount, 'price')} read`);
-  else showToast('The poll failed', 'error');
-}
+import { PollFeedButton } from '../actions/PollFeedButton';
 
 export function FeedHealthScreen(): ReactElement {
   const now = useNow();
   const statusQuery = useFeedStatus();
-  const poll = usePollFeed();
   return (
-    <Screen
-      title="Price feed"
-      banner={poll.error && <ErrorBanner error={poll.error} />}
-      footer={
-        <Button
-          label="Poll now"
-          icon="refresh"
-          isLoading={poll.isPending}
-          onPress={() => poll.mutate({}, { onSuccess: showPollResult })}
-        />
-      }
-    >
+    <Screen title="Price feed" footer={<PollFeedButton />}>
       <QueryView
         query={statusQuery}
         empty={{

@@ -2,16 +2,13 @@ import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
 import { FormTextField } from '@/components/ui/forms';
+import { PumpedLitresField } from '@/components/ui/orders/PumpedLitresField';
 
 export function PumpFields(): ReactElement {
   const meterInputRef = useRef<TextInput>(null);
   return (
     <>
-      <FormTextField
-        name="deliveredLitres"
-        label="Litres pumped"
-        suffix="L"
-        inputMode="decimal"
+      <PumpedLitresField
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => meterInputRef.current?.focus()}
