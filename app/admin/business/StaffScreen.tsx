@@ -70,13 +70,17 @@ export function StaffScreen(): ReactElement {
   return (
     <Screen title="Staff" footer={areasQuery.data && <AddStaffButton areas={areas} />}>
       <QueryView query={staffQuery}>
-        {(staff) =>
-          SECTIONS.map(({ role, title }) => (
-            <Section key={role} title={title}>
-              {renderMembers(staff.filter((member) => member.role === role))}
-            </Section>
-          ))
-        }
+        {(staff) => (
+          <QueryView query={areasQuery}>
+            {() =>
+              SECTIONS.map(({ role, title }) => (
+                <Section key={role} title={title}>
+                  {renderMembers(staff.filter((member) => member.role === role))}
+                </Section>
+              ))
+            }
+          </QueryView>
+        )}
       </QueryView>
       {editedMember && (
         <StaffActionSheet

@@ -76,7 +76,7 @@ export function AssignSheet({ serviceAreaId, orders, onAssigned, onClose }: Assi
         >
           {(drivers) => (
             <>
-              <DriverField drivers={drivers} now={now} />
+              <DriverField drivers={drivers} orders={orders} now={now} />
               {showsReason && (
                 <ReasonField suggestions={['Driver unavailable', 'Running late', 'Closer driver']} />
               )}

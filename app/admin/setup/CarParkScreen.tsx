@@ -87,6 +87,9 @@ function CarParkForm({ carPark, area }: { carPark: CarPark | null; area: Service
               subtitle="Closing it stops new orders only"
             />
           </ListGroup>
+          {carPark && <StationCoverage carPark={carPark} />}
+        </>
+        <>
           <Section title="Position">
             <PositionFields
               hint="Tap the map to put the pin on the entrance."
@@ -94,9 +97,6 @@ function CarParkForm({ carPark, area }: { carPark: CarPark | null; area: Service
               fitTo={carPark ? [carPark] : undefined}
             />
           </Section>
-        </>
-        <>
-          {carPark && <StationCoverage carPark={carPark} />}
           <Section title="Getting in">
             <CarParkAccessFields />
           </Section>

@@ -15,7 +15,7 @@ interface OrderSummaryCardProps {
 
 export function OrderSummaryCard({ order, now, children }: OrderSummaryCardProps): ReactElement {
   const { car, requestedLitres, deliveredLitres, meterReading } = order;
-  const amount = requestedLitres === null ? 'Fill' : formatLitres(requestedLitres);
+  const amount = requestedLitres === null ? 'Full tank' : formatLitres(requestedLitres);
   const spot = formatSpot(order);
   return (
     <Card accessibilityLabel="Order summary">

@@ -9,7 +9,7 @@ export interface ReasonFieldProps {
   name?: string;
   label?: string;
   hint?: string;
-  /** Common reasons. A tap appends one to the text. */
+  /** Common reasons. A tap appends one to the text, on its own line. */
   suggestions?: string[];
 }
 
@@ -20,17 +20,18 @@ export function ReasonField({
   suggestions = [],
 }: ReasonFieldProps): ReactElement {
   const [{ value }, , { setValue }] = useField<string>(name);
+
+  function appendSuggestion(suggestion: string): void {
+    if (!value.includes(suggestion)) void setValue(`${value.trim()}\n${suggestion}`.trim());
+  }
+
   return (
     <Stack gap="sm">
       <FormTextField name={name} label={label} hint={hint} multiline characterLimit={LIMITS.notesLength} />
       {suggestions.length > 0 && (
         <Row gap="sm" wrap>
           {suggestions.map((suggestion) => (
-            <Chip
-              key={suggestion}
-              label={suggestion}
-              onPress={() => void setValue(`${value} ${suggestion}`.trim())}
-            />
+            <Chip key={suggestion} label={suggestion} onPress={() => appendSuggestion(suggestion)} />
           ))}
         </Row>
       )}

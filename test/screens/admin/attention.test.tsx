@@ -103,6 +103,17 @@ test('an action without a reason is not sent', async () => {
   expect(waiveOwing).not.toHaveBeenCalled();
 });
 
+test('each preset reason is appended once, on its own line', async () => {
+  await renderAttentionItem('pendingCompany', null);
+
+  await pressControl('Approve');
+  await pressControl('Access confirmed');
+  await pressControl('Site visited');
+  await pressControl('Site visited');
+
+  expect(screen.getByLabelText('Reason')).toHaveProp('value', 'Access confirmed\nSite visited');
+});
+
 describe('when the scheduled polls have stopped', () => {
   function renderAfterLastPoll(ageHours: number, storedItems = []) {
     const polledAt = Date.now() - ageHours * HOUR_MS;

@@ -95,3 +95,12 @@ test('the sheet asks for a reason when the order was assigned after it opened', 
     expect(assignOrders.mock.calls).toMatchObject([[{ reason: '' }], [{ reason: 'Closer driver' }]]),
   );
 });
+
+test('an order cannot be reassigned to its current driver', async () => {
+  await renderBoard({}, { status: 'assigned', driverId: 'driver-1' });
+
+  await pressControl(/SYD111/, 'checkbox');
+  await pressControl('Reassign 1 order');
+
+  expect(await screen.findByRole('radio', { name: /Sam Okafor/ })).toBeDisabled();
+});
