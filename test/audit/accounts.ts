@@ -5,7 +5,12 @@ import { createUser } from '@/test/support/fixtures';
 
 import type { AccountName } from './screenCases';
 
-const SEEDED_LOGINS = { ...TEST_LOGINS, workplaceCustomer: CUSTOMERS.wei, owingCustomer: CUSTOMERS.jack };
+const SEEDED_LOGINS = {
+  ...TEST_LOGINS,
+  workplaceCustomer: CUSTOMERS.wei,
+  owingCustomer: CUSTOMERS.jack,
+  outdatedCustomer: TEST_LOGINS.customer,
+};
 
 /** Returns the user to sign in as, and creates it if the backend has not been seeded. */
 export async function ensureUser(backend: BackendClient, accountName: AccountName) {

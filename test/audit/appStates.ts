@@ -5,6 +5,8 @@ import type { Page, Route } from '@playwright/test';
 import noop from 'lodash/noop';
 
 import { getLocalUrl, getPorts } from '@/dev/launcher/ports';
+import { DEFAULT_BUSINESS_SETTINGS } from '@/domain/model/admin';
+import { getBusinessSettingsReference } from '@/functions/src/core/businessSettings';
 import { disconnectBackend } from '@/test/e2e/support/device';
 import type { BackendClient } from '@/test/support/backendClient';
 import { seedBackend } from '@/test/support/seedBackend';
@@ -90,6 +92,16 @@ export const APP_STATES: AppState[] = [
     prepareBackend: seedBackend,
     breakConnection: disconnectBackend,
     fillsCache: true,
+  },
+  {
+    name: 'outdated app',
+    accountNames: ['outdatedCustomer'],
+    async prepareBackend({ db }) {
+      await getBusinessSettingsReference(db).set({
+        ...DEFAULT_BUSINESS_SETTINGS,
+        minimumAppVersion: '99.0.0',
+      });
+    },
   },
 ];
 

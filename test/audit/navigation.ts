@@ -1,5 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
+import { submitEmailedCode } from '@/test/e2e/support/accountActions';
+import { chooseCsv } from '@/test/e2e/support/setupActions';
+
 import type { Step } from './screenCases';
 
 const STABLE_FRAME_COUNT = 4;
@@ -39,6 +42,8 @@ export function followPath(page: Page, path: string) {
 }
 
 export function performStep(page: Page, step: Step) {
+  if ('csvToImport' in step) return chooseCsv(page, step.csvToImport);
+  if ('codeRecipient' in step) return submitEmailedCode(page, step.codeRecipient);
   if ('fill' in step) return page.getByLabel(step.fill).filter({ visible: true }).last().fill(step.text);
   return page
     .getByRole(step.role ?? 'button', { name: step.click })

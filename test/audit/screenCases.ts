@@ -1,4 +1,8 @@
-export type Step = { click: string | RegExp; role?: 'checkbox' | 'radio' } | { fill: string; text: string };
+export type Step =
+  | { click: string | RegExp; role?: 'checkbox' | 'radio' }
+  | { fill: string; text: string }
+  | { csvToImport: string }
+  | { codeRecipient: string };
 
 export interface ScreenCase {
   name: string;
@@ -31,19 +35,29 @@ const SIGNED_OUT_CASES: ScreenCase[] = [
   { name: 'terms', path: '/terms' },
   { name: 'privacy', path: '/privacy' },
   { name: 'enter code', path: '/sign-in/code?email=jo@example.test', steps: [{ click: 'Send code' }] },
+  // Last, because it signs in.
+  {
+    name: 'new password',
+    path: '/forgot-password?email=kim@example.test',
+    steps: [{ codeRecipient: 'kim@example.test' }],
+  },
+];
+
+const CONTACT_STEPS: Step[] = [
+  { fill: 'Full name', text: 'Jo Park' },
+  { fill: 'Mobile number', text: '0491 570 006' },
+  { click: 'Continue' },
 ];
 
 const ONBOARDING_CASES: ScreenCase[] = [
   { name: 'contact', path: '/' },
   { name: 'contact errors', path: '/', steps: [{ click: 'Continue' }] },
+  { name: 'city', path: '/', steps: CONTACT_STEPS },
+  // Last, because it completes onboarding.
   {
-    name: 'city',
+    name: 'waitlist',
     path: '/',
-    steps: [
-      { fill: 'Full name', text: 'Jo Park' },
-      { fill: 'Mobile number', text: '0491 570 006' },
-      { click: 'Continue' },
-    ],
+    steps: [...CONTACT_STEPS, { click: 'Perth', role: 'radio' }, { click: 'Continue' }],
   },
 ];
 
@@ -87,6 +101,8 @@ const OWING_CUSTOMER_CASES: ScreenCase[] = [
   { name: 'payment methods', path: '/cards' },
 ];
 
+const OUTDATED_CUSTOMER_CASES: ScreenCase[] = [{ name: 'update required', path: '/' }];
+
 const CONFIRM_CAR: Step = { click: 'Plate and fuel match', role: 'checkbox' };
 
 const DRIVER_CASES: ScreenCase[] = [
@@ -129,6 +145,11 @@ const DRIVER_CASES: ScreenCase[] = [
   },
 ];
 
+/** One row with every column, and one with an error. */
+const CAR_PARK_CSV = `name,lat,lng,address,type,clearance,customer notes,driver notes
+Harbourside Exchange,-33.8688,151.2093,100 Kent Street,workplace,2.2,Enter from Kent Street,Gate code 7391
+Pitt Street Parking,south,151.2`;
+
 const ADMIN_CASES: ScreenCase[] = [
   { name: 'dispatch', path: '/dispatch' },
   { name: 'attention', path: '/attention' },
@@ -140,6 +161,7 @@ const ADMIN_CASES: ScreenCase[] = [
   { name: 'search results', path: '/search', steps: [{ fill: 'Plate, email or reference', text: 'EKT47M' }] },
   { name: 'open order', path: '/orders/open-6' },
   { name: 'assign sheet', path: '/orders/open-6', steps: [{ click: /^Assign/ }] },
+  { name: 'reassign sheet', path: '/orders/open-3', steps: [{ click: 'Reassign' }] },
   { name: 'delivered order', path: '/orders/past-16' },
   {
     name: 'refund errors',
@@ -161,10 +183,16 @@ const ADMIN_CASES: ScreenCase[] = [
   { name: 'city', path: '/setup/city?serviceAreaId=sydney' },
   { name: 'new city errors', path: '/setup/city', steps: [{ click: 'Save city' }] },
   { name: 'list prices', path: '/setup/prices' },
+  {
+    name: 'reason sheet',
+    path: '/setup/prices',
+    steps: [{ fill: 'Premium 98 list price', text: '205.9' }, { click: 'Save prices' }],
+  },
   { name: 'car parks', path: '/setup/car-parks' },
   { name: 'new car park', path: '/setup/car-park' },
   { name: 'new car park errors', path: '/setup/car-park', steps: [{ click: 'Save car park' }] },
   { name: 'car park import', path: '/setup/car-parks/import' },
+  { name: 'import preview', path: '/setup/car-parks/import', steps: [{ csvToImport: CAR_PARK_CSV }] },
   { name: 'feed health', path: '/setup/feed' },
 ];
 
@@ -175,6 +203,7 @@ export const SCREEN_CASES = {
   customer: CUSTOMER_CASES,
   workplaceCustomer: WORKPLACE_CUSTOMER_CASES,
   owingCustomer: OWING_CUSTOMER_CASES,
+  outdatedCustomer: OUTDATED_CUSTOMER_CASES,
   driver: DRIVER_CASES,
   admin: ADMIN_CASES,
 };
