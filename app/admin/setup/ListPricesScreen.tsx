@@ -53,7 +53,12 @@ function ListPricesForm({ area, areas }: AreaSelection): ReactElement {
       )}
       <Columns>
         {FUEL_GRADES.map((grade) => (
-          <ListPriceCard key={grade} grade={grade} averages={coverageQuery.data?.averages[grade]} />
+          <ListPriceCard
+            key={grade}
+            grade={grade}
+            averages={coverageQuery.data?.averages[grade]}
+            isLoading={coverageQuery.isLoading}
+          />
         ))}
       </Columns>
     </AuditedFormScreen>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { FormTextField } from '@/components/ui/forms';
 import { GradeTag } from '@/components/ui/orders';
-import { Banner, Card, Row, Stack, Text } from '@/components/ui/primitives';
+import { Banner, Card, Row, Skeleton, Stack, Text } from '@/components/ui/primitives';
 import { formatPrice } from '@/domain/format';
 import { FUEL_GRADE_LABELS, type FuelGrade } from '@/domain/model/fuel';
 import type { AverageRange } from '@/domain/model/price';
@@ -18,6 +18,7 @@ interface ListPriceCardProps {
   grade: FuelGrade;
   /** Undefined until loaded, and null when no car park has an average. */
   averages: AverageRange | null | undefined;
+  isLoading: boolean;
 }
 
 function describeOutcome(listPrice: number, averages: AverageRange | null): string {
@@ -29,7 +30,7 @@ function describeOutcome(listPrice: number, averages: AverageRange | null): stri
   return 'Customers pay the list price, or their area average where that is lower.';
 }
 
-export function ListPriceCard({ grade, averages }: ListPriceCardProps): ReactElement {
+export function ListPriceCard({ grade, averages, isLoading }: ListPriceCardProps): ReactElement {
   const [{ value }, { error }] = useField<string>(grade);
   const listPrice = parseDecimal(value);
   const discount = averages && !error ? averages.meanCentsPerLitre - listPrice : 0;
@@ -50,7 +51,11 @@ export function ListPriceCard({ grade, averages }: ListPriceCardProps): ReactEle
           <Text variant="small" color="muted">
             Area average
           </Text>
-          <Text variant="heading">{averages ? formatPrice(averages.meanCentsPerLitre) : '–'}</Text>
+          {isLoading ? (
+            <Skeleton width={96} height={25} />
+          ) : (
+            <Text variant="heading">{averages ? formatPrice(averages.meanCentsPerLitre) : '–'}</Text>
+          )}
           {averages && (
             <Text variant="caption" color="muted" align="right">
               {averages.lowestCentsPerLitre.toFixed(1)}–{averages.highestCentsPerLitre.toFixed(1)} by car park
