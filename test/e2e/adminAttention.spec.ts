@@ -120,7 +120,7 @@ test('an order that no shift can take is assigned by hand', async ({ backend, op
 
   await getItemCard(page, 'Can’t be planned').getByRole('button', { name: 'Assign', exact: true }).click();
   await page.getByRole('radio', { name: 'Sam Okafor' }).click();
-  await confirmStaffAction(page, 'Assign to Sam');
+  await page.getByRole('button', { name: 'Assign to Sam' }).click();
 
   await expectAllClear(page);
   expect(await backend.readDocument('orders', order.id)).toMatchObject({ driverId: scenario.driver.id });
