@@ -39,6 +39,7 @@ test('acceptance 10: a workplace car park is listed only once its company is app
 
   const adminPage = await openApp({ user: admin, path: `/companies/${company.id}` });
   await pressButton(adminPage, /^Approve/);
+  await pressButton(adminPage, 'Access confirmed');
   await pressButton(adminPage, 'Approve workplace');
   await expect(adminPage.getByRole('dialog')).toBeHidden();
 
