@@ -22,7 +22,6 @@ const importZones = [
     from: directories.filter((directory) => directory !== target && !allowed.includes(directory)),
   })),
   { target: 'index.ts', from: ['dev', 'test', 'bench', 'functions', 'scripts'] },
-  { target: ['app.config.ts', 'babel.config.js', 'metro.config.js'], from: ['dev', 'test', 'bench'] },
   { target: 'dev', from: ['test', 'bench'] },
 ];
 

@@ -7,9 +7,7 @@ import mapValues from 'lodash/mapValues';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import { getExpoEnvironment } from '../expoEnvironment';
-import { assertNoDevSources } from './assertNoDevSources';
 
-const OUTPUT_DIRECTORY = 'build/release';
 const MAX_ANDROID_MEGABYTES = 6.5;
 
 interface PlatformFiles {
@@ -17,14 +15,16 @@ interface PlatformFiles {
   assets: { path: string }[];
 }
 
-/** Exports the production entry point for iOS and Android, and checks the content and size. */
-export function checkAppExport(): void {
-  const { ios, android } = exportApp();
-  assertNoDevSources('iOS', path.join(OUTPUT_DIRECTORY, `${ios.bundle}.map`));
-  assertNoDevSources('Android', path.join(OUTPUT_DIRECTORY, `${android.bundle}.map`));
+/** Exports the production entry point for iOS and Android, and checks the Android size. */
+export function checkAppExport(projectDirectory: string): void {
+  const outputDirectory = path.join(projectDirectory, 'dist');
+  exportApp(projectDirectory, outputDirectory);
+  console.log('ok iOS and Android: exported without dev/');
 
-  const bundleMegabytes = getMegabytes(android.bundle);
-  const assetMegabytes = sumBy(uniq(android.assets.map((asset) => asset.path)), getMegabytes);
+  const metadata = JSON.parse(readFileSync(path.join(outputDirectory, 'metadata.json'), 'utf8'));
+  const { bundle, assets }: PlatformFiles = metadata.fileMetadata.android;
+  const bundleMegabytes = sumMegabytes(outputDirectory, [bundle]);
+  const assetMegabytes = sumMegabytes(outputDirectory, uniq(assets.map((asset) => asset.path)));
   const summary = `${bundleMegabytes.toFixed(2)} MB of bytecode and ${assetMegabytes.toFixed(2)} MB of assets`;
   assert(
     bundleMegabytes + assetMegabytes <= MAX_ANDROID_MEGABYTES,
@@ -33,15 +33,16 @@ export function checkAppExport(): void {
   console.log(`ok Android: ${summary}, within ${MAX_ANDROID_MEGABYTES} MB`);
 }
 
-function exportApp(): Record<'ios' | 'android', PlatformFiles> {
+function exportApp(projectDirectory: string, outputDirectory: string): void {
   const placeholderSettings = mapValues(parseEnv(readFileSync('.env.example', 'utf8')), () => 'placeholder');
-  execFileSync('expo', ['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
+  // As in a store build, source maps keep the debug information out of the bytecode.
+  execFileSync('expo', ['export', '--source-maps', '--output-dir', outputDirectory], {
+    cwd: projectDirectory,
     env: { ...process.env, ...placeholderSettings, ...getExpoEnvironment() },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
-  return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, 'metadata.json'), 'utf8')).fileMetadata;
 }
 
-function getMegabytes(exportedPath: string): number {
-  return statSync(path.join(OUTPUT_DIRECTORY, exportedPath)).size / 1e6;
+function sumMegabytes(directory: string, filePaths: string[]): number {
+  return sumBy(filePaths, (filePath) => statSync(path.join(directory, filePath)).size) / 1e6;
 }
