@@ -49,7 +49,7 @@ async function startShift({ services, now, callAt }: SeedClient, driver: TestAcc
     endsAt: latestEnd.endsAt,
     litres: { premium95: 400, premium98: 400, premiumDiesel: 300 },
   });
-  const jobs = await readOpenJobs(services.db, driver.id);
+  const jobs = await readOpenJobs(services.db, [driver.id]);
   await callAt(now, driver, 'sendHeartbeat', {
     position: DEPOT,
     acknowledgedOrderIds: jobs.map((job) => job.id),

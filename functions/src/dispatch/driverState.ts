@@ -48,17 +48,36 @@ function getOrigin({ area }: DispatchContext, status: DriverStatus | null, finis
   return isAtLastJob ? lastJob.carPark : pick(position, 'lat', 'lng');
 }
 
+/** Jobs that finished before this time affect neither the driver's position nor their stock. */
+function getFinishedSince({ now }: DispatchContext, { status }: DriverQuery): number {
+  return status?.shift?.startedAt ?? now - HOUR_MS;
+}
+
+/** The open and recently finished jobs of every driver in `queries`. */
+export async function readDriverJobs(
+  db: Firestore,
+  context: DispatchContext,
+  queries: DriverQuery[],
+): Promise<Job[]> {
+  const driverIds = queries.map(({ driverId }) => driverId);
+  const since = Math.min(context.now, ...queries.map((query) => getFinishedSince(context, query)));
+  const results = await Promise.all([readOpenJobs(db, driverIds), readFinishedJobs(db, driverIds, since)]);
+  return results.flat();
+}
+
+/** `jobs` is a result of `readDriverJobs` that covers `query`. */
 export async function readDriverState(
   db: Firestore,
   context: DispatchContext,
   query: DriverQuery,
+  jobs: Job[],
 ): Promise<DriverState> {
   const { driverId, status, orderIds } = query;
   const shift = status?.shift;
-  const [openJobs, finishedJobs] = await Promise.all([
-    readOpenJobs(db, driverId),
-    readFinishedJobs(db, driverId, shift?.startedAt ?? context.now - HOUR_MS),
-  ]);
+  const since = getFinishedSince(context, query);
+  const ownJobs = jobs.filter((job) => job.driverId === driverId);
+  const openJobs = ownJobs.filter((job) => isOpenStatus(job.status));
+  const finishedJobs = ownJobs.filter(({ finishedAt }) => finishedAt !== null && finishedAt >= since);
   const horizon = getPlanningHorizon(context);
   const orders = (
     await readOrders(

@@ -6,7 +6,7 @@ import type { Order } from '@/domain/model/order';
 
 import { mapInBatches } from '../core/concurrency';
 import { buildProblem, type PlanningInput } from './buildProblem';
-import { readDriverState, type DriverState } from './driverState';
+import { readDriverJobs, readDriverState, type DriverState } from './driverState';
 import { isDueForAssignment, type DispatchContext } from './horizon';
 import { planRoutes } from './planner/planRoutes';
 import type { Budget, UnplannedReason } from './planner/problem';
@@ -114,12 +114,14 @@ export async function planArea(
 ): Promise<AreaPlan> {
   const { area, now } = context;
   const [statuses, routes] = await Promise.all([readShiftStatuses(db, area.id), readAreaRoutes(db, area.id)]);
-  const availableStatuses = statuses.filter(
-    (status) => getDriverAvailability(status, area.id, now) === 'available',
-  );
-  const drivers = await mapInBatches(availableStatuses, (status) => {
-    const orderIds = routes.find(({ id }) => id === status.id)?.orderIds ?? [];
-    return readDriverState(db, context, { driverId: status.id, status, orderIds });
-  });
+  const queries = statuses
+    .filter((status) => getDriverAvailability(status, area.id, now) === 'available')
+    .map((status) => ({
+      driverId: status.id,
+      status,
+      orderIds: routes.find(({ id }) => id === status.id)?.orderIds ?? [],
+    }));
+  const jobs = await readDriverJobs(db, context, queries);
+  const drivers = await mapInBatches(queries, (query) => readDriverState(db, context, query, jobs));
   return planDueOrdersFirst(context, ...removeDuplicateOrders(drivers, scheduledOrders));
 }

@@ -1,4 +1,5 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Query } from 'firebase-admin/firestore';
+import chunk from 'lodash/chunk';
 import pick from 'lodash/pick';
 
 import type { DriverRoute, DriverStatus } from '@/domain/model/dispatch';
@@ -8,6 +9,10 @@ import type { DeliveryWindow } from '@/domain/model/serviceArea';
 
 import { getCollection, getReference, readDocuments, readQuery } from '../core/firestore';
 import { getPlanningHorizon, type DispatchContext } from './horizon';
+
+/** Firestore's limit on the combinations of a query's `in` filters. */
+const MAX_DISJUNCTION_COUNT = 30;
+const DRIVERS_PER_QUERY = Math.floor(MAX_DISJUNCTION_COUNT / OPEN_STATUSES.length);
 
 /** The area's unassigned orders, up to the planning horizon, whose window has not ended. */
 export async function readScheduledOrders(db: Firestore, context: DispatchContext): Promise<Order[]> {
@@ -38,20 +43,21 @@ export function readAreaRoutes(db: Firestore, serviceAreaId: string): Promise<Dr
   return readQuery(getCollection(db, 'routes').where('serviceAreaId', '==', serviceAreaId));
 }
 
-export function readOpenJobs(db: Firestore, driverId: string): Promise<Job[]> {
-  return readQuery(
-    getCollection(db, 'jobs').where('driverId', '==', driverId).where('status', 'in', OPEN_STATUSES),
+async function readJobsOfDrivers(query: Query<Job>, driverIds: string[]): Promise<Job[]> {
+  const results = await Promise.all(
+    chunk(driverIds, DRIVERS_PER_QUERY).map((ids) => readQuery(query.where('driverId', 'in', ids))),
   );
+  return results.flat();
 }
 
-/** Newest first. */
-export function readFinishedJobs(db: Firestore, driverId: string, since: number): Promise<Job[]> {
-  return readQuery(
-    getCollection(db, 'jobs')
-      .where('driverId', '==', driverId)
-      .where('finishedAt', '>=', since)
-      .orderBy('finishedAt', 'desc'),
-  );
+export function readOpenJobs(db: Firestore, driverIds: string[]): Promise<Job[]> {
+  return readJobsOfDrivers(getCollection(db, 'jobs').where('status', 'in', OPEN_STATUSES), driverIds);
+}
+
+/** Each driver's jobs are newest first. */
+export function readFinishedJobs(db: Firestore, driverIds: string[], since: number): Promise<Job[]> {
+  const query = getCollection(db, 'jobs').where('finishedAt', '>=', since).orderBy('finishedAt', 'desc');
+  return readJobsOfDrivers(query, driverIds);
 }
 
 export function readUnacknowledgedJobs(db: Firestore, serviceAreaId: string): Promise<Job[]> {

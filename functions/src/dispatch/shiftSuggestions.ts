@@ -38,7 +38,7 @@ async function suggestLitres(
   driverId: string,
 ): Promise<ByGrade<number>> {
   const [openJobs, demand] = await Promise.all([
-    readOpenJobs(db, driverId),
+    readOpenJobs(db, [driverId]),
     readAreaDemand(db, context.area.id),
   ]);
   const horizon = getPlanningHorizon(context);

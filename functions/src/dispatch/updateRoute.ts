@@ -8,7 +8,7 @@ import { getCollection, getReference, readDocuments, readQuery } from '../core/f
 import { describeError } from '../core/logger';
 import type { Services } from '../core/services';
 import { readServiceArea } from '../serviceAreas/readAreas';
-import { readDriverState, type DriverState } from './driverState';
+import { readDriverJobs, readDriverState, type DriverState } from './driverState';
 import { clearExpiredEstimates, updateEstimates } from './estimates';
 import type { DispatchContext } from './horizon';
 import { readOpenJobs } from './queries';
@@ -19,7 +19,7 @@ async function findDriverAreaId(
   driverId: string,
   status: DriverStatus | null,
 ): Promise<string | null> {
-  return status?.shift?.serviceAreaId ?? (await readOpenJobs(db, driverId))[0]?.serviceAreaId ?? null;
+  return status?.shift?.serviceAreaId ?? (await readOpenJobs(db, [driverId]))[0]?.serviceAreaId ?? null;
 }
 
 /** Keeps the shift's tentative job count current, and ends an expired shift once its route is empty. */
@@ -86,11 +86,9 @@ export async function updateRoute(
     }
 
     const context = { area: await readServiceArea(db, serviceAreaId), now: clock.now() };
-    const orderIds = plannedOrderIds ?? storedRoute?.orderIds ?? [];
-    const driver = removeIneligibleOrders(
-      context,
-      await readDriverState(db, context, { driverId, status, orderIds }),
-    );
+    const query = { driverId, status, orderIds: plannedOrderIds ?? storedRoute?.orderIds ?? [] };
+    const jobs = await readDriverJobs(db, context, [query]);
+    const driver = removeIneligibleOrders(context, await readDriverState(db, context, query, jobs));
     const fills = scheduleFills(context, driver.origin, driver.orders);
     const route = buildRoute(context, driver, fills);
     transaction.set(routeReference, route);

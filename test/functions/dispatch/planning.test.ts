@@ -1,5 +1,6 @@
 import { commitRoutes } from '@/functions/src/dispatch/commitRoutes';
 import { planArea } from '@/functions/src/dispatch/planArea';
+import { readScheduledOrders } from '@/functions/src/dispatch/queries';
 import { setUpBackend } from '@/test/support/backend';
 import {
   createCarParkNorth,
@@ -45,6 +46,24 @@ test.each([
 
   expect(await readOrder(order)).toMatchObject({ status: 'assigned', driverId: scenario.driver.id });
   expect(await backend.listDocuments('driverStatuses')).toMatchObject([{ shift: { tentativeJobCount: 0 } }]);
+});
+
+test('more drivers than one query covers each keep their own job', async () => {
+  const scenario = await createDispatchScenario(backend);
+  const expectedOrderIds = {};
+  for (let count = 0; count < 8; count++) {
+    const driver = await createSecondDriver(scenario);
+    const orderIds = [(await placeNewCarOrder(scenario)).id];
+    await startShift({ ...scenario, driver });
+    await backend.call(scenario.admin, 'assignOrders', { orderIds, driverId: driver.id });
+    expectedOrderIds[driver.id] = orderIds;
+  }
+  // Without the stored routes, only the job queries can find the orders.
+  await backend.db.recursiveDelete(backend.db.collection('routes'));
+
+  const { routes } = await backend.call(scenario.admin, 'previewPlan', { serviceAreaId: scenario.area.id });
+
+  expect(Object.fromEntries(routes.map(({ id, orderIds }) => [id, orderIds]))).toEqual(expectedOrderIds);
 });
 
 test('an area with automatic dispatch off assigns nothing', async () => {
@@ -132,7 +151,7 @@ describe('a change between planning and committing', () => {
     backend.clock.set(parseLocalTime('09:00'));
     await sendHeartbeat(scenario);
     const context = { area: scenario.area, now: backend.clock.now() };
-    const plan = await planArea(backend.db, context);
+    const plan = await planArea(backend.db, context, await readScheduledOrders(backend.db, context));
     expect(plan.drivers[0].orders).toHaveLength(1);
     await applyChange();
     await commitRoutes(backend.services, context, plan.drivers, { assignsAll: false, staffAction: null });
