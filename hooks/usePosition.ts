@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { focusManager, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { Coordinates } from '@/domain/model/carPark';
@@ -24,8 +24,13 @@ export function usePosition(): DevicePosition {
   });
 
   useEffect(() => {
-    void location.hasPermission().then((isGranted) => {
-      if (isGranted) void refetch();
+    async function locateIfPermitted(): Promise<void> {
+      if (await location.hasPermission()) await refetch();
+    }
+    void locateIfPermitted();
+    // The user may be returning from the phone's settings.
+    return focusManager.subscribe((isFocused) => {
+      if (isFocused) void locateIfPermitted();
     });
   }, [location, refetch]);
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { OPEN_SETTINGS_ACTION } from '@/components/ui/openSettingsAction';
 import { Banner, ErrorBanner, ListGroup, SwitchRow } from '@/components/ui/primitives';
 import { usePushStatus, useSetPushEnabled } from '@/hooks/usePush';
 
@@ -31,6 +32,7 @@ export function PushSetting(): ReactElement {
         <Banner
           tone="warning"
           message="Notifications are blocked. Allow them for Brimful in your phone’s settings."
+          action={OPEN_SETTINGS_ACTION}
         />
       )}
       <ErrorBanner error={error} />

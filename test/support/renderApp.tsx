@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { cleanup, render, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import type { ReactElement } from 'react';
+import { AppState } from 'react-native';
 
 import { AppProviders } from '@/app/AppProviders';
 import { ProfileProvider } from '@/app/ProfileProvider';
@@ -19,6 +20,7 @@ import { createFakeBackend, type FakeBackendOptions } from './fakeBackend';
 
 afterEach(async () => {
   cleanup();
+  jest.mocked(AppState.addEventListener).mockClear();
   recordServerTime(Date.now(), Date.now());
   await AsyncStorage.clear();
   onlineManager.setOnline(true);

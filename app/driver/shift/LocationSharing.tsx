@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
+import { OPEN_SETTINGS_ACTION } from '@/components/ui/openSettingsAction';
 import { Banner } from '@/components/ui/primitives';
 import { usePosition } from '@/hooks/usePosition';
 
@@ -23,7 +23,7 @@ export function LocationSharing(): ReactElement {
         icon="navigate-outline"
         title="Location is off"
         message="That’s fine. Your route is planned from your last job."
-        action={{ label: 'Open settings', onPress: () => void Linking.openSettings() }}
+        action={OPEN_SETTINGS_ACTION}
       />
     );
   }

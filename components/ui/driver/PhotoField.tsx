@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import { radii, sizes } from '@/constants/layout';
 import { createStyles } from '@/constants/theme';
 
+import { OPEN_SETTINGS_ACTION } from '../openSettingsAction';
 import { Banner, Button, Row, Stack } from '../primitives';
 
 interface PhotoFieldProps {
@@ -30,7 +30,7 @@ export function PhotoField({
           tone="warning"
           title="The camera is turned off"
           message="You can complete without a photo. The fill will be flagged for review."
-          action={{ label: 'Open settings', onPress: () => void Linking.openSettings() }}
+          action={OPEN_SETTINGS_ACTION}
         />
       )}
       {hasFailed && (

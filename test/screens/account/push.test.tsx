@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { PushOffer } from '@/app/account/PushOffer';
 import { buildNotification, buildUser } from '@/test/support/documentBuilders';
@@ -33,6 +34,14 @@ test('with notifications denied, a status change shows inside the app only', asy
   expect(await screen.findByText('Sam is on the way')).toBeOnTheScreen();
   expect(operations.registerPushToken).not.toHaveBeenCalled();
   expect(push.onMessage).not.toHaveBeenCalled();
+});
+
+test('with notifications denied, the phone’s settings can be opened', async () => {
+  await turnOnPush(createPush({ status: 'denied' }));
+
+  await pressControl('Open settings');
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
 
 test('with notifications allowed, the token is registered and messages are shown', async () => {

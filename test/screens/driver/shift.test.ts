@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 
 import { HOUR_MS } from '@/domain/time';
-import { enterText, pressControl } from '@/test/support/interactions';
+import { enterText, pressControl, setAppState } from '@/test/support/interactions';
 import { WINDOW_START } from '@/test/support/jobBuilders';
 
 import { buildCurrentJob, DRIVER, listCallInputs, renderDriverApp } from './driverApp';
@@ -57,6 +57,18 @@ test('with location denied, a shift still starts', async () => {
   await waitFor(() =>
     expect(startShift).toHaveBeenCalledWith({ serviceAreaId: 'sydney', endsAt: SHIFT_END, litres: LITRES }),
   );
+});
+
+test('location granted in the phone’s settings shows on returning to the app', async () => {
+  await renderDriverApp({ path: 'shift', driverStatuses: [ON_SHIFT_STATUS] });
+  await pressControl('Share location');
+  await screen.findByText('Location is off');
+
+  await setAppState('background');
+  setLocationPermission(true);
+  await setAppState('active');
+
+  expect(await screen.findByText('Location is on')).toBeOnTheScreen();
 });
 
 test('with location denied, a heartbeat acknowledges jobs without a position or a prompt', async () => {
