@@ -32,7 +32,6 @@ export function EditCarScreen({ route, navigation }: CustomerScreenProps<'EditCa
   }
 
   function closeSheet(): void {
-    if (deletion.isPending) return;
     setCarToDelete(undefined);
     deletion.reset();
   }

@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { OPEN_STATUSES, type Order, type OrderStatus } from '@/domain/model/order';
+import { OPEN_STATUSES, type Order, type OrderStatus, type TimelineEvent } from '@/domain/model/order';
 import { isOpenStatus, STATUS_LABELS } from '@/domain/orders/status';
 import { formatDateTime } from '@/domain/time';
 
 import { Timeline, type TimelineStep } from '../primitives';
 
 const SUCCESS_SEQUENCE: OrderStatus[] = [...OPEN_STATUSES, 'delivered'];
+
+function getEventTitle(event: TimelineEvent, previousEvent: TimelineEvent | undefined): string {
+  const isReassignment = event.status === 'assigned' && Boolean(previousEvent?.driverId);
+  return isReassignment ? 'Driver changed' : STATUS_LABELS[event.status];
+}
 
 function getLatestStepState(status: OrderStatus): TimelineStep['state'] {
   if (isOpenStatus(status)) return 'current';
@@ -24,7 +29,7 @@ interface OrderTimelineProps {
 
 export function OrderTimeline({ order, now }: OrderTimelineProps): ReactElement {
   const pastSteps = order.timeline.map((event, index): TimelineStep => ({
-    title: STATUS_LABELS[event.status],
+    title: getEventTitle(event, order.timeline[index - 1]),
     time: formatDateTime(event.at, event.utcOffsetMinutes, now),
     state: index === order.timeline.length - 1 ? getLatestStepState(event.status) : 'done',
   }));

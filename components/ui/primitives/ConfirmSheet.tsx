@@ -9,7 +9,6 @@ interface ConfirmSheetProps extends SheetProps {
   message?: string;
   confirmLabel: string;
   isDestructive?: boolean;
-  isLoading?: boolean;
   isDisabled?: boolean;
   error?: string | null;
   onConfirm: () => void;
@@ -28,7 +27,7 @@ export function ConfirmSheet({
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
   return (
-    <Sheet {...sheetProps} cancelLabel={cancelLabel}>
+    <Sheet {...sheetProps} cancelLabel={cancelLabel} isLoading={isLoading}>
       {message ? <Text color="muted">{message}</Text> : null}
       {children}
       {error ? <Banner tone="error" message={error} /> : null}

@@ -22,6 +22,8 @@ export interface SheetProps {
   cancelLabel?: string;
   /** Closing would lose the user's input, so the sheet asks first. */
   isDirty?: boolean;
+  /** A request is pending. The sheet cannot be closed, because it is where a failure is shown. */
+  isLoading?: boolean;
   onClose: () => void;
 }
 
@@ -48,6 +50,7 @@ export function Sheet({
   children,
   cancelLabel,
   isDirty,
+  isLoading,
   onClose,
 }: SheetProps): ReactElement | null {
   const styles = useStyles();
@@ -68,6 +71,7 @@ export function Sheet({
   }
 
   function requestClose(): void {
+    if (isLoading) return;
     Keyboard.dismiss();
     if (isDirty) setIsConfirmingDiscard(!isConfirmingDiscard);
     else closeSheet();
@@ -98,7 +102,7 @@ export function Sheet({
               accessible={false}
               accessibilityRole={null}
               accessibilityLabel={null}
-              enablePanDownToClose={!isDirty}
+              enablePanDownToClose={!isDirty && !isLoading}
               animationConfigs={ANIMATION_CONFIG}
               backgroundComponent={SheetBackground}
               handleComponent={SheetHandle}
@@ -118,7 +122,12 @@ export function Sheet({
                   <Stack gap="sm" style={isConfirmingDiscard && styles.hidden}>
                     <Stack gap="lg">{children}</Stack>
                     {cancelLabel ? (
-                      <Button label={cancelLabel} variant="outline" onPress={requestClose} />
+                      <Button
+                        label={cancelLabel}
+                        variant="outline"
+                        isDisabled={isLoading}
+                        onPress={requestClose}
+                      />
                     ) : null}
                   </Stack>
                 </Stack>

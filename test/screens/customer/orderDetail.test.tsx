@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { Refusal } from '@/domain/refusal';
 import { buildDeliveredOrder, buildOrder } from '@/test/support/documentBuilders';
+import { pressControl } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 async function renderOrder(order, documents = {}) {
@@ -59,4 +61,35 @@ test('a link to another account’s order says that it was not found', async () 
   await renderApp({ path: `orders/${order.id}`, documents: { orders: [order] }, deniedIds: [order.id] });
 
   expect(await screen.findByText('Order not found')).toBeVisible();
+});
+
+test('a cancellation that is refused after Close was pressed still shows its reason', async () => {
+  let rejectCall;
+  const cancelOrder = () => new Promise((_resolve, reject) => (rejectCall = reject));
+  await renderApp({
+    path: 'orders/order-1',
+    documents: { orders: [buildOrder()] },
+    operations: { cancelOrder },
+  });
+  await pressControl('Cancel order');
+  await pressControl('Yes, cancel it');
+  await screen.findByRole('button', { name: 'Yes, cancel it', busy: true });
+
+  await pressControl('Close');
+  await act(async () => rejectCall(new Refusal('invalidState', 'A driver already has this order.')));
+
+  expect(await screen.findByText('A driver already has this order.')).toBeOnTheScreen();
+});
+
+test('the timeline shows a reassignment as a change of driver', async () => {
+  const [scheduledEvent] = buildOrder().timeline;
+  const assignedEvents = ['driver-1', 'driver-2'].map((driverId) => ({
+    ...scheduledEvent,
+    status: 'assigned',
+    driverId,
+  }));
+
+  await renderOrder(buildOrder({ status: 'assigned', timeline: [scheduledEvent, ...assignedEvents] }));
+
+  expect(screen.getByText('Driver changed')).toBeVisible();
 });
