@@ -13,7 +13,6 @@ import { formatCount } from '@/domain/format';
 import { useOperationMutation } from '@/hooks/useOperation';
 import { useProfile } from '@/hooks/useProfile';
 import { useServices } from '@/hooks/useServices';
-import { getErrorMessage } from '@/lib/errors';
 
 export function DeleteAccountScreen(): ReactElement {
   const { auth } = useServices().backend;
@@ -62,7 +61,7 @@ export function DeleteAccountScreen(): ReactElement {
         cancelLabel="Keep my account"
         isDestructive
         isLoading={deletion.isPending}
-        error={deletion.error && getErrorMessage(deletion.error)}
+        error={deletion.error}
         onConfirm={() => deletion.mutate({})}
         onClose={() => setIsConfirming(false)}
       />

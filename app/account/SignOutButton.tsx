@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 
 import { Banner, Button, ConfirmSheet } from '@/components/ui/primitives';
 import { useSignOut } from '@/hooks/useSignOut';
-import { getErrorMessage } from '@/lib/errors';
 
 export function SignOutButton({ warning }: { warning?: string | null }): ReactElement {
   const { mutate: signOut, isPending, error } = useSignOut();
@@ -23,7 +22,7 @@ export function SignOutButton({ warning }: { warning?: string | null }): ReactEl
         cancelLabel="Stay signed in"
         isDestructive
         isLoading={isPending}
-        error={error && getErrorMessage(error)}
+        error={error}
         onConfirm={() => signOut()}
         onClose={() => setIsConfirming(false)}
       >

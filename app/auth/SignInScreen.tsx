@@ -6,7 +6,7 @@ import * as yup from 'yup';
 import { EmailField, PasswordField } from '@/components/ui/auth/credentialFields';
 import { WelcomeHero } from '@/components/ui/auth/WelcomeHero';
 import { Wordmark } from '@/components/ui/brand/Wordmark';
-import { Banner, Button, Row, Screen, Stack, Text } from '@/components/ui/primitives';
+import { Button, ErrorBanner, Row, Screen, Stack, Text } from '@/components/ui/primitives';
 import { emailField } from '@/domain/schemas/fields';
 import { currentPasswordField } from '@/domain/schemas/password';
 import { useForm } from '@/hooks/useForm';
@@ -48,7 +48,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
         </Stack>
       </FormikProvider>
       <Stack gap="sm">
-        {form.submitError ? <Banner tone="error" message={form.submitError} /> : null}
+        <ErrorBanner error={form.submitError} />
         <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submit} />
         <Button
           label="Email me a code instead"

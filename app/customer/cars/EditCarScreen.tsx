@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmSheet, IconButton, QueryScreen, showToast } from '@/components/ui/primitives';
 import { useCars } from '@/hooks/useCars';
 import { useOperationMutation } from '@/hooks/useOperation';
-import { getErrorMessage } from '@/lib/errors';
 
 import type { CustomerScreenProps } from '../routes';
 import { CarForm } from './CarForm';
@@ -60,7 +59,7 @@ export function EditCarScreen({ route, navigation }: CustomerScreenProps<'EditCa
         confirmLabel="Delete"
         isDestructive
         isLoading={deletion.isPending}
-        error={deletion.error && getErrorMessage(deletion.error)}
+        error={deletion.error}
         onConfirm={deleteCar}
         onClose={closeSheet}
       />

@@ -5,7 +5,6 @@ import { formatCents } from '@/domain/format';
 import type { Order } from '@/domain/model/order';
 import { canCustomerCancel } from '@/domain/orders/status';
 import { useOperationMutation } from '@/hooks/useOperation';
-import { getErrorMessage } from '@/lib/errors';
 
 import { useCustomerNavigation } from '../routes';
 
@@ -44,7 +43,7 @@ export function CancelOrderButton({ order }: { order: Order }): ReactElement {
         cancelLabel="Keep order"
         isDestructive
         isLoading={cancellation.isPending}
-        error={cancellation.error && getErrorMessage(cancellation.error)}
+        error={cancellation.error}
         onConfirm={() => cancellation.mutate({ orderId: order.id })}
         onClose={closeSheet}
       />

@@ -7,7 +7,6 @@ import { formatCard } from '@/domain/format';
 import type { Card } from '@/domain/model/user';
 import { useOperationMutation } from '@/hooks/useOperation';
 import { useProfile } from '@/hooks/useProfile';
-import { getErrorMessage } from '@/lib/errors';
 
 import { AddCardButton } from './AddCardButton';
 import { OwingBanner } from './OwingBanner';
@@ -75,7 +74,7 @@ export function PaymentMethodsScreen(): ReactElement {
           confirmLabel="Remove card"
           isDestructive
           isLoading={removeCard.isPending}
-          error={removeCard.error && getErrorMessage(removeCard.error)}
+          error={removeCard.error}
           onConfirm={() => removeCard.mutate({ cardId: cardToRemove.id })}
           onClose={closeRemoveSheet}
         />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { GradeTag, NumberPlate } from '@/components/ui/orders';
-import { Banner, Button, Card, Row, Sheet, Stack, Text } from '@/components/ui/primitives';
+import { Banner, Button, Card, ErrorBanner, Row, Sheet, Stack, Text } from '@/components/ui/primitives';
 import { formatLitres } from '@/domain/format';
 import { getLitresWarning } from '@/domain/jobs/jobText';
 import type { PumpReading } from '@/domain/jobs/outboxEntry';
@@ -49,7 +49,7 @@ export function ReadBackSheet({
           message="With no photo, this fill will be flagged for review."
         />
       )}
-      {saveError !== null && <Banner tone="error" message={saveError} />}
+      <ErrorBanner error={saveError} />
       <Stack gap="sm">
         <Button label={`Confirm ${litres}`} icon="checkmark" size="large" onPress={onConfirm} />
         <Button label="Change it" variant="outline" size="large" onPress={onClose} />

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import * as yup from 'yup';
 
 import { FormTextField } from '@/components/ui/forms';
-import { Banner, Button, Section, Sheet, showToast, Stack, Text } from '@/components/ui/primitives';
+import { Button, ErrorBanner, Section, Sheet, showToast, Stack, Text } from '@/components/ui/primitives';
 import type { DriverJob } from '@/domain/jobs/driverJob';
 import type { JobAction } from '@/domain/jobs/outboxEntry';
 import { LIMITS } from '@/domain/limits';
@@ -75,7 +75,7 @@ function EndJobButton({ job, option }: { job: DriverJob; option: EndOption }): R
       />
       <Sheet isOpen={isOpen} title={option.label} isDirty={form.dirty} onClose={discardInput}>
         <Text color="muted">{`This ends the job for ${job.car.plate}. The customer pays nothing.`}</Text>
-        {saveError !== null && <Banner tone="error" message={saveError} />}
+        <ErrorBanner error={saveError} />
         {hasPresets && (
           <Stack gap="sm">
             {option.presetReasons.map((reason) => (

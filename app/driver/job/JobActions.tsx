@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { Banner, Button, ConfirmSheet } from '@/components/ui/primitives';
+import { Button, ConfirmSheet, ErrorBanner } from '@/components/ui/primitives';
 import type { DriverJob } from '@/domain/jobs/driverJob';
 import { getNextStep } from '@/domain/jobs/nextStep';
 import type { ActionRequest } from '@/domain/jobs/outboxEntry';
@@ -54,7 +54,7 @@ export function JobActions({ job, isOnSite, now }: JobActionsProps): ReactElemen
 
   return (
     <>
-      {saveError !== null && <Banner tone="error" message={saveError} />}
+      <ErrorBanner error={saveError} />
       {step.jobCount > 1 && singleJobLabel !== null && (
         <Button
           label={singleJobLabel}

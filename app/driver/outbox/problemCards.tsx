@@ -17,7 +17,6 @@ import { useConflicts } from '@/hooks/driver/useConflicts';
 import { useDriverStores } from '@/hooks/driver/useDriverStores';
 import { useServices } from '@/hooks/useServices';
 import { useSingleFlightMutation } from '@/hooks/useSingleFlightMutation';
-import { getErrorMessage } from '@/lib/errors';
 import type { UnreadableEntry } from '@/store/outbox/storage';
 
 interface RemoveButtonProps {
@@ -48,7 +47,7 @@ function RemoveButton({ entryIds, needsConfirmation }: RemoveButtonProps): React
         confirmLabel="Remove for good"
         cancelLabel="Keep it"
         isDestructive
-        error={error && getErrorMessage(error)}
+        error={error}
         onConfirm={() => removeEntries()}
         onClose={() => setIsConfirming(false)}
       />

@@ -19,7 +19,6 @@ import type { Shift } from '@/domain/model/dispatch';
 import { useJobs } from '@/hooks/driver/useJobs';
 import { useIsOnline } from '@/hooks/useConnectivity';
 import { useOperationMutation } from '@/hooks/useOperation';
-import { getErrorMessage } from '@/lib/errors';
 
 import { useOutboxHeader } from '../outbox/useOutboxHeader';
 import { useDriverNavigation } from '../routes';
@@ -86,7 +85,7 @@ export function ActiveShift({ shift }: { shift: Shift }): ReactElement {
         confirmLabel="End my shift"
         isDestructive
         isLoading={endShift.isPending}
-        error={endShift.error && getErrorMessage(endShift.error)}
+        error={endShift.error}
         onConfirm={() => endShift.mutate({})}
         onClose={() => setOpenSheet(null)}
       />

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { FormChipGroup } from '@/components/ui/forms';
 import {
-  Banner,
   Button,
   ChipGroup,
+  ErrorBanner,
   Field,
   Screen,
   Section,
@@ -67,7 +67,7 @@ export function StartShiftForm({ suggestions, initialSuggestion }: StartShiftFor
         title="Start your shift"
         footer={
           <>
-            {form.submitError ? <Banner tone="error" message={form.submitError} /> : null}
+            <ErrorBanner error={form.submitError} />
             <Button
               label="Start shift"
               detail={isOnline ? summary : 'Needs signal. Your jobs work without it.'}

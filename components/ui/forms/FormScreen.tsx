@@ -1,7 +1,7 @@
 import { FormikProvider, type FormikContextType } from 'formik';
 import type { ComponentProps, ReactElement } from 'react';
 
-import { Banner, Button, Screen, type Action } from '../primitives';
+import { Button, ErrorBanner, Screen, type Action } from '../primitives';
 import { DiscardGuard } from './DiscardGuard';
 
 interface FormScreenProps<Values> extends Omit<ComponentProps<typeof Screen>, 'footer'> {
@@ -29,7 +29,7 @@ export function FormScreen<Values>({
         {...screenProps}
         footer={
           <>
-            {form.submitError ? <Banner tone="error" message={form.submitError} /> : null}
+            <ErrorBanner error={form.submitError} />
             <Button
               label={submitLabel}
               detail={hasFieldErrors ? 'Check the highlighted details' : undefined}

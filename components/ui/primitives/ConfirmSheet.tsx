@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from './Banner';
 import { Button } from './Button';
+import { ErrorBanner } from './ErrorBanner';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
 
@@ -10,7 +10,7 @@ interface ConfirmSheetProps extends SheetProps {
   confirmLabel: string;
   isDestructive?: boolean;
   isDisabled?: boolean;
-  error?: string | null;
+  error?: Error | string | null;
   onConfirm: () => void;
 }
 
@@ -30,7 +30,7 @@ export function ConfirmSheet({
     <Sheet {...sheetProps} cancelLabel={cancelLabel} isLoading={isLoading}>
       {message ? <Text color="muted">{message}</Text> : null}
       {children}
-      {error ? <Banner tone="error" message={error} /> : null}
+      <ErrorBanner error={error} />
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}

@@ -26,7 +26,7 @@ export function SearchField({
   onChangeText,
   onSubmit,
 }: SearchFieldProps): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const inputStyles = useInputStyles();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -38,7 +38,6 @@ export function SearchField({
         aria-label={label}
         placeholder={placeholder ?? label}
         placeholderTextColor={colors.mutedText}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -30,7 +30,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const inputStyles = useInputStyles();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -52,7 +52,6 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           readOnly={isDisabled}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.mutedText}
           secureTextEntry={secureTextEntry && !isRevealed}
           // iOS scrolls a multiline input above the keyboard only if the input itself does not scroll.
