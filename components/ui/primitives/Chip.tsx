@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing } from '@/constants/layout';
 import { createStyles } from '@/constants/theme';
 
+import { useIsLargeText } from './largeText';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,10 +14,11 @@ interface ChipProps {
   /** Omit for a chip that performs an action rather than holding a selection. */
   isSelected?: boolean;
   isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
   onPress: () => void;
 }
 
-export function Chip({ label, isSelected, isDisabled, onPress }: ChipProps): ReactElement {
+export function Chip({ label, isSelected, isDisabled, style, onPress }: ChipProps): ReactElement {
   const styles = useStyles();
   const enabledColor = isSelected ? 'primary' : 'default';
   return (
@@ -24,7 +27,7 @@ export function Chip({ label, isSelected, isDisabled, onPress }: ChipProps): Rea
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}
+      style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled, style]}
     >
       <Text variant="smallStrong" color={isDisabled ? 'muted' : enabledColor} align="center">
         {label}
@@ -43,6 +46,8 @@ export interface ChipGroupProps<Value> {
   label: string;
   options: readonly (Option<Value> & { isDisabled?: boolean })[];
   value: Value | null | undefined;
+  /** Lays the chips out in three equal columns, unless the text is large. */
+  isGrid?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -50,8 +55,11 @@ export function ChipGroup<Value extends string | number>({
   label,
   options,
   value,
+  isGrid,
   onChange,
 }: ChipGroupProps<Value>): ReactElement {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Row role="radiogroup" aria-label={label} gap="sm" wrap>
       {options.map((option) => (
@@ -60,6 +68,7 @@ export function ChipGroup<Value extends string | number>({
           label={option.label}
           isSelected={option.value === value}
           isDisabled={option.isDisabled}
+          style={isGrid && !isLargeText && styles.gridCell}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -80,6 +89,8 @@ const useStyles = createStyles((theme) => ({
     backgroundColor: theme.colors.card,
     paddingVertical: spacing.xs,
   },
+  // Three cells and their gaps fit a screen that is 320 points wide.
+  gridCell: { width: '31.4%', paddingHorizontal: spacing.xs },
   selected: { borderColor: theme.colors.primary, backgroundColor: theme.tones.primary.fill },
   disabled: { borderColor: theme.colors.mutedFill, backgroundColor: theme.colors.mutedFill },
 }));

@@ -31,12 +31,17 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
           </Text>
         ) : null}
       </Stack>
-      {action && <Button {...action} />}
+      {action && (
+        <Stack style={styles.action}>
+          <Button {...action} />
+        </Stack>
+      )}
     </Stack>
   );
 }
 
 const useStyles = createStyles(() => ({
   container: { paddingVertical: spacing.xxl, paddingHorizontal: spacing.lg },
+  action: { minWidth: 180, maxWidth: '100%' },
   text: { width: '100%', maxWidth: 360 },
 }));

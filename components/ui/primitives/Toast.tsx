@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { durationsMs, radii, sizes, spacing } from '@/constants/layout';
-import { createStyles } from '@/constants/theme';
+import { createStyles, useTheme } from '@/constants/theme';
 
 import { Icon } from './Icon';
 import { Row } from './Stack';
@@ -31,12 +31,15 @@ interface ToastCardProps {
 }
 
 function ToastCard({ message, tone }: ToastCardProps): ReactElement {
+  const { colors } = useTheme();
   const styles = useStyles();
   return (
     <View style={styles.container}>
       <Row style={styles.card}>
-        <Icon name={TOAST_ICONS[tone]} color={tone} />
-        <Text variant="smallStrong">{message}</Text>
+        <Icon name={TOAST_ICONS[tone]} tintColor={colors.page} />
+        <Text variant="smallStrong" style={{ color: colors.page }}>
+          {message}
+        </Text>
       </Row>
     </View>
   );
@@ -70,9 +73,8 @@ const useStyles = createStyles(({ colors }) => ({
   card: {
     padding: spacing.lg,
     borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
+    // Inverted, so that it stands apart from the cards beneath it.
+    backgroundColor: colors.text,
     boxShadow: [{ offsetX: 0, offsetY: 8, blurRadius: 16, spreadDistance: -8, color: colors.scrim }],
   },
 }));

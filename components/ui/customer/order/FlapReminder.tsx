@@ -7,7 +7,7 @@ export function FlapReminder(): ReactElement {
     <Banner
       icon="lock-open-outline"
       title="Leave your fuel flap unlocked"
-      message="We can’t fill the car if it’s locked. You don’t need to be there."
+      message="We can’t open a locked flap. You don’t need to be there."
     />
   );
 }

@@ -26,6 +26,7 @@ export function WindowPicker({ windows, selectedStart, onChange }: WindowPickerP
               isDisabled: soldOut,
             }))}
             value={selectedStart}
+            isGrid
             onChange={onChange}
           />
         </Field>
