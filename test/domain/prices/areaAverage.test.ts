@@ -30,6 +30,16 @@ test('averages only the nearest eight stations', () => {
   expect(calculateAverage([200, 202, 204, 206, 210, 212, 214, 216, 500]).avgCentsPerLitre).toBe(208);
 });
 
+test('selects the nearest eight within 5 km, however the stations are spread', () => {
+  const distancesArbitrary = fc.uniqueArray(fc.nat({ max: 60 }), { maxLength: 50, size: 'max' });
+  const property = fc.property(distancesArbitrary, (hectometres) => {
+    const prices = hectometres.map((distance) => buildPrice(String(distance), distance / 10 + 0.01));
+    const nearest = hectometres.filter((distance) => distance < 50).sort((left, right) => left - right);
+    expect(selectIds(prices)).toEqual(nearest.slice(0, 8).map(String));
+  });
+  fc.assert(property, { seed: 1 });
+});
+
 test('rounds half up to a tenth of a cent', () => {
   expect(calculateAverage([200.1, 200.2, 200.1, 200.2]).avgCentsPerLitre).toBe(200.2);
 });
