@@ -103,12 +103,15 @@ describe('a window at its capacity', () => {
   test('counts every one of several simultaneous orders', async () => {
     const orderCount = 8;
     const scenario = await createScenario(backend, { area: { jobsPerWindow: orderCount } });
+    const customerScenarios = [];
+    // Sequential, because the emulator locks the whole collection for the query that saves a car.
+    for (let count = 0; count < orderCount; count++) {
+      const customer = await createUser(backend);
+      await addCard(backend, customer);
+      customerScenarios.push({ ...scenario, customer, car: await createCar(backend, customer) });
+    }
     const [order] = await Promise.all(
-      Array.from({ length: orderCount }, async () => {
-        const customer = await createUser(backend);
-        await addCard(backend, customer);
-        return placeOrder({ ...scenario, customer, car: await createCar(backend, customer) });
-      }),
+      customerScenarios.map((customerScenario) => placeOrder(customerScenario)),
     );
     expect(await listSoldOutStarts(scenario)).toEqual([order.windowStart]);
   });
